@@ -1,1 +1,12 @@
-export const components = {};
+export const components = {
+  brandName: 'تفضّل',
+  brandSuffix: 'للشركاء',
+  back: 'رجوع',
+  close: 'إغلاق',
+  loading: 'جارٍ التحميل',
+  offline: 'لا يوجد اتصال بالإنترنت',
+  showPassword: 'إظهار كلمة المرور',
+  hidePassword: 'إخفاء كلمة المرور',
+  clearSearch: 'مسح البحث',
+  labelWithCount: '{{label}}، {{total}}',
+};
