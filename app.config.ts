@@ -1,0 +1,80 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishLocale from './assets/locales/en.json';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'qa.tafaddal.partner';
+
+/** Expo CLI sets NODE_ENV to production whenever it bundles a release. */
+function getApiUrl(): string | undefined {
+  const apiUrl = process.env.API_URL;
+  if (process.env.NODE_ENV === 'production' && !(apiUrl?.startsWith('https://') && URL.canParse(apiUrl))) {
+    throw new Error(`API_URL must be an https URL in a release build, got ${JSON.stringify(apiUrl)}`);
+  }
+  return apiUrl?.replace(/\/+$/, '');
+}
+
+/** The Firebase plugins fail prebuild without the service files of both platforms. */
+function getFirebasePlugins(): string[] {
+  const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+  if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICES_PLIST)) {
+    throw new Error('GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST must be set together');
+  }
+  return GOOGLE_SERVICES_JSON ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : [];
+}
+
+export default function createConfig(): ExpoConfig {
+  return {
+    name: 'Tafaddal Partner',
+    slug: 'tafaddal-partner',
+    scheme: 'tafaddal-partner',
+    version,
+    platforms: ['ios', 'android'],
+    icon: './assets/images/icon.png',
+    userInterfaceStyle: 'light',
+    locales: { en: './assets/locales/en.json', ar: './assets/locales/ar.json' },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      // An iPad ignores the orientation lock while it allows split view.
+      requireFullScreen: true,
+      config: { usesNonExemptEncryption: false },
+      googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
+    },
+    android: {
+      package: APPLICATION_ID,
+      // The cached orders contain customer names.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptive-icon.png',
+        monochromeImage: './assets/images/monochrome-icon.png',
+        backgroundColor: '#C2410C',
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    },
+    plugins: [
+      'expo-router',
+      // supportsRTL is omitted, because on iOS it resets the direction to the device's at every launch.
+      'expo-localization',
+      ['expo-splash-screen', { image: './assets/images/splash-icon.png', imageWidth: 160, backgroundColor: '#FFF7ED' }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: englishLocale.ios.NSCameraUsageDescription,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
+      // React Native Firebase requires dynamic frameworks.
+      ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+      ...getFirebasePlugins(),
+    ],
+    extra: { apiUrl: getApiUrl() },
+  };
+}

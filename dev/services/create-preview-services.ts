@@ -1,0 +1,26 @@
+import type { Services } from '@/src/services/types';
+
+import { crashReporter } from './crash-reporter';
+import { layoutDirection } from './layout-direction';
+import { createNetworkMonitor } from './network-monitor';
+import { createPushService } from './push-service';
+import { qrScanner } from './qr-scanner';
+import { STORAGE_KEYS } from './storage-keys';
+import { systemUi } from './system-ui';
+import { tokenStore } from './token-store';
+
+export function createPreviewServices(): Services {
+  // Browser tests supply the address at run time, because an export caches inlined environment variables.
+  const apiUrl = localStorage.getItem(STORAGE_KEYS.apiUrl) ?? process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set; start the preview with npm run dev');
+  return {
+    apiUrl,
+    tokenStore,
+    crashReporter,
+    networkMonitor: createNetworkMonitor(apiUrl),
+    layoutDirection,
+    qrScanner,
+    systemUi,
+    push: createPushService(),
+  };
+}

@@ -1,0 +1,8 @@
+/** The localStorage entries of the stand-ins. Browser tests set them before the first page load. */
+export const STORAGE_KEYS = {
+  apiUrl: 'dev.apiUrl',
+  token: 'dev.token',
+  direction: 'dev.direction',
+  /** A `PermissionStatus`, or `unavailable` for a permitted camera that fails to start. */
+  cameraState: 'dev.cameraState',
+} as const;

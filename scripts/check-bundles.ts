@@ -1,0 +1,41 @@
+// Exports the production entry for both platforms, and fails when a bundle contains development or test code.
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '@/dev/runner/server-environment';
+
+const PLATFORMS = ['ios', 'android'];
+const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
+const ADAPTER_SOURCE = '/src/device/create-device-services.ts';
+const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|e2e|scripts|src\/testing)\//;
+
+function exportBundles(): void {
+  const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  // The Hermes compiler has no build for Linux on Arm, and bytecode adds nothing to this check.
+  const options = ['--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY];
+  execFileSync('expo', ['export', ...platformOptions, ...options], {
+    cwd: ROOT_DIRECTORY,
+    env: { API_URL: 'https://api.example.com', ...process.env },
+    stdio: 'inherit',
+  });
+}
+
+function readSources(platform: string): string[] {
+  const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
+  return readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.map'))
+    .flatMap((fileName) => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).sources);
+}
+
+function checkBundle(platform: string): void {
+  const sources = readSources(platform);
+  // This proves that the paths have the form that FORBIDDEN_SOURCE_PATTERN expects.
+  if (!sources.includes(ADAPTER_SOURCE)) throw new Error(`The ${platform} source map lacks ${ADAPTER_SOURCE}`);
+  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
+  if (forbiddenSources.length > 0) throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  console.log(`${platform}: ${sources.length} modules, none from development or test code`);
+}
+
+exportBundles();
+PLATFORMS.forEach(checkBundle);

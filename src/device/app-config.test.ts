@@ -1,0 +1,48 @@
+import createConfig from '@/app.config';
+
+const FIREBASE_PLUGIN = '@react-native-firebase/crashlytics';
+
+function setEnvironment(variables: Partial<NodeJS.ProcessEnv>) {
+  jest.replaceProperty(process, 'env', { NODE_ENV: 'development', ...variables });
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([undefined, '', 'http://api.example.com', 'https://', 'api.example.com'])(
+  'refuses API_URL %p in a release',
+  (apiUrl) => {
+    setEnvironment({ NODE_ENV: 'production', API_URL: apiUrl });
+
+    expect(createConfig).toThrow('API_URL must be an https URL');
+  },
+);
+
+test('removes a trailing slash from API_URL', () => {
+  setEnvironment({ NODE_ENV: 'production', API_URL: 'https://api.example.com/' });
+
+  expect(createConfig().extra).toEqual({ apiUrl: 'https://api.example.com' });
+});
+
+test('accepts an http API_URL in development', () => {
+  setEnvironment({ API_URL: 'http://127.0.0.1:8000' });
+
+  expect(createConfig().extra).toEqual({ apiUrl: 'http://127.0.0.1:8000' });
+});
+
+test('omits the Firebase plugins without service files', () => {
+  setEnvironment({});
+
+  expect(createConfig().plugins).not.toContain(FIREBASE_PLUGIN);
+});
+
+test('includes the Firebase plugins with both service files', () => {
+  setEnvironment({ GOOGLE_SERVICES_JSON: 'services.json', GOOGLE_SERVICES_PLIST: 'services.plist' });
+
+  expect(createConfig().plugins).toContain(FIREBASE_PLUGIN);
+});
+
+test('refuses one service file without the other', () => {
+  setEnvironment({ GOOGLE_SERVICES_JSON: 'services.json' });
+
+  expect(createConfig).toThrow('must be set together');
+});

@@ -1,0 +1,25 @@
+import Constants from 'expo-constants';
+
+import type { Services } from '@/src/services/types';
+
+import { createCrashReporter } from './crash-reporter';
+import { layoutDirection } from './layout-direction';
+import { createNetworkMonitor } from './network-monitor';
+import { qrScanner } from './qr-scanner';
+import { systemUi } from './system-ui';
+import { tokenStore } from './token-store';
+
+export function createDeviceServices(): Services {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string') throw new Error('extra.apiUrl is missing from the app config; set API_URL');
+  return {
+    apiUrl,
+    tokenStore,
+    crashReporter: createCrashReporter(),
+    networkMonitor: createNetworkMonitor(apiUrl),
+    layoutDirection,
+    qrScanner,
+    systemUi,
+    push: null,
+  };
+}
