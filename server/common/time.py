@@ -1,0 +1,21 @@
+from datetime import UTC, date, datetime, time
+from zoneinfo import ZoneInfo
+
+QATAR_TIMEZONE = ZoneInfo("Asia/Qatar")
+
+
+def get_qatar_date(instant: datetime) -> date:
+    return instant.astimezone(QATAR_TIMEZONE).date()
+
+
+def get_qatar_day_start(instant: datetime) -> datetime:
+    return datetime.combine(get_qatar_date(instant), time.min, QATAR_TIMEZONE)
+
+
+def truncate_to_milliseconds(instant: datetime) -> datetime:
+    return instant.replace(microsecond=instant.microsecond // 1000 * 1000)
+
+
+def format_instant(instant: datetime) -> str:
+    """Format as `2027-01-14T20:59:00.000Z`. The fixed width lets clients order instants as strings."""
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")

@@ -1,0 +1,153 @@
+"""Production settings. An environment variable without a default is required at start-up."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+from urllib.parse import urlsplit
+
+import environ
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+SECRET_KEY: str = env.str("SECRET_KEY")
+MARKETPLACE_API_KEY: str = env.str("MARKETPLACE_API_KEY")
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+REDIS_URL: str = env.str("REDIS_URL")
+REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="tafaddal")
+REQUEST_THREAD_COUNT: int = env.int("REQUEST_THREAD_COUNT", default=6)
+
+INSTALLED_APPS = [
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "uploads",
+    "accounts",
+    "workspaces",
+    "menu",
+    "orders",
+    "marketplace",
+]
+
+# HTTP
+
+ROOT_URLCONF = "config.urls"
+APPEND_SLASH = False
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.middleware.locale.LocaleMiddleware",
+    "django.middleware.common.CommonMiddleware",
+]
+# A 2,000,000-byte upload plus its multipart framing.
+MAX_REQUEST_BODY_BYTES = 2_100_000
+
+# Health probes reach a process through loopback, without TLS.
+ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname, "localhost", "127.0.0.1"]
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_SSL_REDIRECT = PUBLIC_URL.startswith("https://")
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60 if SECURE_SSL_REDIRECT else 0
+
+# Storage
+
+DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+# One connection for each request thread, and one for the thread that authorizes streams.
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": REQUEST_THREAD_COUNT + 1,
+    "timeout": 5,
+}
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+
+MEDIA_ROOT: str = env.str("MEDIA_ROOT")
+
+# Accounts
+
+AUTH_USER_MODEL = "accounts.User"
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+SESSION_LIFETIME = timedelta(days=30)
+SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": SESSION_LIFETIME}
+
+globals().update(env.email_url("EMAIL_URL"))
+
+# Language and time
+
+LANGUAGE_CODE = "en"
+LANGUAGES = [("en", "English"), ("ar", "العربية")]
+TIME_ZONE = "Asia/Qatar"
+USE_TZ = True
+
+# API
+
+REST_FRAMEWORK: dict[str, Any] = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["accounts.authentication.HasVerifiedEmail"],
+    "DEFAULT_PARSER_CLASSES": ["common.json.JsonParser"],
+    "DEFAULT_RENDERER_CLASSES": ["common.json.JsonRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "config.openapi.OperationSchema",
+    "DEFAULT_METADATA_CLASS": None,
+    "EXCEPTION_HANDLER": "common.exception_handler.handle_exception",
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Tafaddal Partner API",
+    "VERSION": "1.0.0",
+    "OAS_VERSION": "3.1.0",
+    "SCHEMA_PATH_PREFIX": "/",
+    "COMPONENT_SPLIT_REQUEST": True,
+    # A PATCH serializer declares its optional fields; the status PATCH has required ones.
+    "COMPONENT_SPLIT_PATCH": False,
+    "ENUM_SUFFIX": "",
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
+    "ENUM_NAME_OVERRIDES": {
+        "BranchOpenState": "workspaces.hours.BranchOpenState",
+        "Locale": "accounts.models.Locale",
+        "OrderStatus": "orders.models.OrderStatus",
+        "PaymentStatus": "orders.models.PaymentStatus",
+        "Role": "workspaces.models.Role",
+        "WorkspaceStatus": "workspaces.models.WorkspaceStatus",
+    },
+    "POSTPROCESSING_HOOKS": ["drf_spectacular.hooks.postprocess_schema_enums", "config.openapi.add_stream_operation"],
+}
+
+# Live updates and background work
+
+STREAM_PING_SECONDS: float = 15
+STREAM_LIFETIME_SECONDS: float = 300
+
+CHANNEL_LAYERS = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        "CONFIG": {
+            # socket_timeout must exceed the layer's 5-second blocking read.
+            "hosts": [{"address": REDIS_URL, "socket_connect_timeout": 2, "socket_timeout": 10}],
+            "prefix": f"{REDIS_KEY_PREFIX}:channels",
+            # All streams of a process share one queue.
+            "capacity": 10_000,
+            "group_expiry": int(2 * STREAM_LIFETIME_SECONDS),
+        },
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:"}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_BEAT_SCHEDULE = {
+    "clear-expired-sessions": {"task": "accounts.tasks.clear_expired_sessions", "schedule": timedelta(hours=1)},
+}
+
+LOGGING: dict[str, Any] = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    # The access log already records 4xx responses.
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+}

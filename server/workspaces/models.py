@@ -1,0 +1,128 @@
+from uuid import UUID
+
+from django.contrib.postgres.fields import ArrayField
+from django.db import models
+from django.db.models import Q
+from django.db.models.functions import Lower
+from django.utils import timezone
+
+from accounts.models import User
+from common.models import NAME_MAX_LENGTH, STORAGE_NAME_MAX_LENGTH, TEXT_MAX_LENGTH, NamedModel, UuidModel
+from workspaces.hours import Schedule, build_closed_week
+
+DEFAULT_PREP_MINUTES = 15
+
+
+class WorkspaceStatus(models.TextChoices):
+    PENDING_REVIEW = "pending_review"
+    ACTIVE = "active"
+    SUSPENDED = "suspended"
+
+
+class Role(models.TextChoices):
+    OWNER = "owner"
+    MANAGER = "manager"
+    STAFF = "staff"
+
+
+class MembershipStatus(models.TextChoices):
+    INVITED = "invited"
+    ACTIVE = "active"
+    REMOVED = "removed"
+
+
+class Workspace(NamedModel):
+    owner = models.OneToOneField(User, models.PROTECT, related_name="owned_workspace")
+    logo = models.CharField(max_length=STORAGE_NAME_MAX_LENGTH, blank=True, default="")
+    banner = models.CharField(max_length=STORAGE_NAME_MAX_LENGTH, blank=True, default="")
+    phone = models.CharField(max_length=16)
+    status = models.CharField(max_length=16, choices=WorkspaceStatus, default=WorkspaceStatus.PENDING_REVIEW)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            *NamedModel.Meta.constraints,
+            models.CheckConstraint(name="workspace_status_is_known", condition=Q(status__in=WorkspaceStatus.values)),
+        ]
+
+
+class Branch(NamedModel):
+    workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="branches")
+    # The "A" of the order code "A-1042".
+    code_prefix = models.CharField(max_length=2)
+    area = models.CharField(max_length=NAME_MAX_LENGTH, blank=True, default="")
+    address_text = models.CharField(max_length=TEXT_MAX_LENGTH, blank=True, default="")
+    lat = models.FloatField(null=True, blank=True)
+    lng = models.FloatField(null=True, blank=True)
+    # workspaces.hours.WeeklyHours
+    hours = models.JSONField(default=build_closed_week)
+    # A list of workspaces.hours.HoursOverride
+    hours_overrides = models.JSONField(default=list, blank=True)
+    prep_minutes = models.PositiveSmallIntegerField(default=DEFAULT_PREP_MINUTES)
+    pickup_paused = models.BooleanField(default=False)
+    archived = models.BooleanField(default=False)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            *NamedModel.Meta.constraints,
+            models.UniqueConstraint(name="branch_code_prefix_is_unique", fields=["workspace", "code_prefix"]),
+            models.CheckConstraint(name="branch_code_prefix_is_letters", condition=Q(code_prefix__regex=r"^[A-Z]+$")),
+            models.CheckConstraint(
+                name="branch_pin_is_complete",
+                condition=Q(lat__isnull=True, lng__isnull=True) | Q(lat__isnull=False, lng__isnull=False),
+            ),
+            models.CheckConstraint(
+                name="branch_pin_is_in_range", condition=Q(lat__range=(-90, 90), lng__range=(-180, 180))
+            ),
+        ]
+
+    @property
+    def schedule(self) -> Schedule:
+        return Schedule(weekly_hours=self.hours, overrides=self.hours_overrides)
+
+
+class Membership(UuidModel):
+    workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="memberships")
+    # Null until the invite is accepted.
+    user = models.ForeignKey(User, models.PROTECT, null=True, blank=True, related_name="memberships")
+    role = models.CharField(max_length=16, choices=Role)
+    # Branches are archived, never deleted, so these ids stay valid without a foreign key.
+    branch_ids = ArrayField(models.UUIDField(), default=list, blank=True)
+    status = models.CharField(max_length=16, choices=MembershipStatus)
+    invite_email = models.EmailField(blank=True, default="", db_index=True)
+    invited_by = models.ForeignKey(User, models.SET_NULL, null=True, blank=True, related_name="sent_invites")
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(name="membership_one_owner", fields=["workspace"], condition=Q(role="owner")),
+            models.UniqueConstraint(
+                name="membership_one_active_per_user", fields=["user", "workspace"], condition=Q(status="active")
+            ),
+            models.UniqueConstraint(
+                name="membership_one_invite_per_email",
+                fields=["workspace", "invite_email"],
+                condition=Q(status="invited"),
+            ),
+            models.CheckConstraint(name="membership_role_is_known", condition=Q(role__in=Role.values)),
+            models.CheckConstraint(name="membership_status_is_known", condition=Q(status__in=MembershipStatus.values)),
+            models.CheckConstraint(
+                name="membership_owner_is_active_and_unassigned",
+                condition=~Q(role="owner") | Q(status="active", branch_ids=[]),
+            ),
+            models.CheckConstraint(
+                name="membership_has_branch", condition=Q(role="owner") | Q(status="removed") | ~Q(branch_ids=[])
+            ),
+            models.CheckConstraint(
+                name="membership_active_has_user", condition=~Q(status="active") | Q(user__isnull=False)
+            ),
+            models.CheckConstraint(name="membership_invite_has_email", condition=~Q(status="invited", invite_email="")),
+            models.CheckConstraint(
+                name="membership_invite_email_is_lowercase", condition=Q(invite_email=Lower("invite_email"))
+            ),
+        ]
+
+    def can_access_branch(self, branch_id: UUID) -> bool:
+        """`branch_id` must belong to this membership's workspace."""
+        return self.role == Role.OWNER or branch_id in self.branch_ids
