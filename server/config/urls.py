@@ -1,1 +1,16 @@
-urlpatterns = []
+from django.urls import include, path
+
+from common import exception_handler
+
+urlpatterns = [
+    path("", include("orders.urls")),
+    path("", include("marketplace.urls")),
+    path("", include("workspaces.urls")),
+    path("", include("accounts.urls")),
+    path("", include("uploads.urls")),
+    path("", include("common.urls")),
+]
+
+handler400 = exception_handler.handle_bad_request
+handler404 = exception_handler.handle_not_found
+handler500 = exception_handler.handle_server_error

@@ -97,7 +97,9 @@ class Order(UuidModel):
             models.CheckConstraint(name="order_status_is_known", condition=Q(status__in=OrderStatus.values)),
             models.CheckConstraint(name="order_total_is_not_negative", condition=Q(total_qar__gte=0)),
             models.CheckConstraint(name="order_pin_is_six_digits", condition=Q(pickup_pin__regex=r"^[0-9]{6}$")),
-            models.CheckConstraint(name="order_rejection_has_reason", condition=~Q(status="rejected", reject_reason="")),
+            models.CheckConstraint(
+                name="order_rejection_has_reason", condition=~Q(status="rejected", reject_reason="")
+            ),
             models.CheckConstraint(
                 name="order_pickup_has_verifier", condition=~Q(status="picked_up") | Q(verified_by__isnull=False)
             ),

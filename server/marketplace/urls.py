@@ -1,0 +1,9 @@
+from django.urls import path
+
+from marketplace import views
+
+urlpatterns = [
+    path("marketplace/orders", views.OrderIntakeView.as_view()),
+    path("marketplace/orders/<uuid:id>", views.OrderView.as_view()),
+    path("marketplace/orders/<uuid:id>/cancel", views.OrderCancellationView.as_view()),
+]

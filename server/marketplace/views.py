@@ -1,0 +1,53 @@
+from uuid import UUID
+
+from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+from rest_framework.views import APIView
+
+from common.serializers import validate_input
+from marketplace.authentication import MarketplaceKeyAuthentication
+from marketplace.order_request import OrderRequest
+from marketplace.serializers import (
+    IDEMPOTENCY_HEADER,
+    IdempotencyHeaderSerializer,
+    MarketplaceOrderSerializer,
+    NewOrderSerializer,
+    build_marketplace_order_payload,
+)
+from marketplace.services import place_order
+from orders.access import get_order
+from orders.services import cancel_order
+
+
+class MarketplaceView(APIView):
+    authentication_classes = [MarketplaceKeyAuthentication]
+    permission_classes = []
+
+
+class OrderIntakeView(MarketplaceView):
+    @extend_schema(
+        operation_id="placeMarketplaceOrder",
+        parameters=[OpenApiParameter(IDEMPOTENCY_HEADER, location=OpenApiParameter.HEADER, required=True)],
+        request=NewOrderSerializer,
+        responses={201: MarketplaceOrderSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        """Place an order. A retry with the same key and body returns the same order. A refusal is 422."""
+        idempotency_key = validate_input(IdempotencyHeaderSerializer, request.headers)[IDEMPOTENCY_HEADER]
+        order_request = OrderRequest(**validate_input(NewOrderSerializer, request.data))
+        order = place_order(idempotency_key=idempotency_key, request=order_request)
+        return Response(build_marketplace_order_payload(order), status=201)
+
+
+class OrderView(MarketplaceView):
+    @extend_schema(operation_id="getMarketplaceOrder", responses=MarketplaceOrderSerializer)
+    def get(self, request: Request, id: UUID) -> Response:
+        return Response(build_marketplace_order_payload(get_order(id)))
+
+
+class OrderCancellationView(MarketplaceView):
+    @extend_schema(operation_id="cancelMarketplaceOrder", request=None, responses=MarketplaceOrderSerializer)
+    def post(self, request: Request, id: UUID) -> Response:
+        """Cancel a `new` order. Any other status is 409 `order_changed` with the current `order`."""
+        return Response(build_marketplace_order_payload(cancel_order(order_id=id)))

@@ -1,0 +1,27 @@
+from collections.abc import Collection
+from datetime import date, datetime
+from uuid import UUID
+
+from django.db.models import Q
+
+from menu.models import DailySales, Product, ProductUnavailability
+from workspaces.models import Branch
+
+
+def get_available_products(*, branch: Branch, product_ids: Collection[UUID], now: datetime) -> dict[UUID, Product]:
+    """Return those of `product_ids` that are on the menu and switched on at `branch`, with their options loaded."""
+    unavailabilities = ProductUnavailability.objects.filter(Q(until__isnull=True) | Q(until__gt=now), branch=branch)
+    products = (
+        Product.objects.filter(id__in=product_ids, workspace_id=branch.workspace_id, deleted=False)
+        .exclude(id__in=unavailabilities.values("product_id"))
+        .prefetch_related("variant_groups__options")
+    )
+    return {product.id: product for product in products}
+
+
+def get_sold_quantities(*, branch_id: UUID, day: date) -> dict[UUID, int]:
+    return dict(DailySales.objects.filter(branch_id=branch_id, date=day).values_list("product_id", "quantity"))
+
+
+def has_daily_limit(product_ids: Collection[UUID]) -> bool:
+    return Product.objects.filter(id__in=product_ids, daily_limit__isnull=False).exists()

@@ -1,0 +1,1408 @@
+openapi: 3.1.0
+info:
+  title: Tafaddal Partner API
+  version: 1.0.0
+paths:
+  /auth/login:
+    post:
+      operationId: login
+      description: Start a session, also for an unverified account. Wrong credentials
+        are 400 `invalid_credentials`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/logout:
+    post:
+      operationId: logout
+      description: Revoke every token of this session and end its streams.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/refresh:
+    post:
+      operationId: refreshToken
+      description: Issue a new token for this session. The previous token stays valid
+        until it expires.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /branches/{id}:
+    get:
+      operationId: getBranch
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - branches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /health:
+    get:
+      operationId: getHealth
+      description: Report that the process is serving requests. HEAD is also accepted.
+      tags:
+      - health
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /marketplace/orders:
+    post:
+      operationId: placeMarketplaceOrder
+      description: Place an order. A retry with the same key and body returns the
+        same order. A refusal is 422.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+        required: true
+      tags:
+      - marketplace
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewOrderRequest'
+        required: true
+      security:
+      - marketplaceKey: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketplaceOrder'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /marketplace/orders/{id}:
+    get:
+      operationId: getMarketplaceOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - marketplace
+      security:
+      - marketplaceKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketplaceOrder'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /marketplace/orders/{id}/cancel:
+    post:
+      operationId: cancelMarketplaceOrder
+      description: Cancel a `new` order. Any other status is 409 `order_changed` with
+        the current `order`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - marketplace
+      security:
+      - marketplaceKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketplaceOrder'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UserUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders:
+    get:
+      operationId: listOrders
+      description: List open orders by pickup time, or done orders newest first. Without
+        ids, covers all the caller's branches.
+      parameters:
+      - in: query
+        name: branchId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: search
+        schema:
+          type: string
+          default: ''
+          maxLength: 80
+      - in: query
+        name: state
+        schema:
+          enum:
+          - open
+          - done
+          type: string
+          default: open
+          minLength: 1
+      - in: query
+        name: workspaceId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderPage'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}:
+    get:
+      operationId: getOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/history:
+    get:
+      operationId: listOrderHistory
+      description: List the order's status changes, oldest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/OrderHistoryEntry'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/status:
+    patch:
+      operationId: updateOrderStatus
+      description: Move the order. A stale `updatedAt` or a refused move is 409 `order_changed`
+        with the current `order`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderStatusUpdateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/verify:
+    post:
+      operationId: verifyPickup
+      description: Mark a ready order as picked up. Fails with 409 `order_changed`,
+        422 `code_mismatch` or 423 `pin_locked`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PickupVerificationRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/summary:
+    get:
+      operationId: getOrderSummary
+      parameters:
+      - in: query
+        name: branchId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: workspaceId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OrderSummary'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces:
+    get:
+      operationId: listWorkspaces
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Workspace'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}:
+    get:
+      operationId: getWorkspace
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/branches:
+    get:
+      operationId: listBranches
+      description: List the branches that the caller may access, oldest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /orders/stream:
+    get:
+      operationId: streamOrders
+      description: Server-sent events for all of the caller's branches.
+      tags:
+      - orders
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          description: '`order.created` and `order.updated` carry an Order, and `resource.changed`
+            a ResourceChange. `ready`, `ping` and `reconnect` carry `{}`.'
+          content:
+            text/event-stream:
+              schema:
+                type: string
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+components:
+  schemas:
+    Branch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        area:
+          type: string
+        addressText:
+          type: string
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+        hours:
+          $ref: '#/components/schemas/WeeklyHours'
+        hoursOverrides:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursOverride'
+        prepMinutes:
+          type: integer
+        pickupPaused:
+          type: boolean
+        openState:
+          $ref: '#/components/schemas/BranchOpenState'
+        nextOpeningAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set only while closed.
+        openStateChangesAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: When `openState` next changes by the clock.
+      required:
+      - addressText
+      - area
+      - hours
+      - hoursOverrides
+      - id
+      - lat
+      - lng
+      - nameAr
+      - nameEn
+      - nextOpeningAt
+      - openState
+      - openStateChangesAt
+      - pickupPaused
+      - prepMinutes
+      - workspaceId
+    BranchOpenState:
+      enum:
+      - open
+      - closed
+      - paused
+      type: string
+    DayHours:
+      type: object
+      description: Qatar clock times. A `close` at or before `open` falls on the next
+        day.
+      properties:
+        open:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        close:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        breaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursBreak'
+      required:
+      - breaks
+      - close
+      - open
+    ErrorBody:
+      type: object
+      description: Decide by `code`. `message` is for display, in the language of
+        Accept-Language.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        order:
+          $ref: '#/components/schemas/Order'
+        attemptsRemaining:
+          type: integer
+        lockedUntil:
+          type: string
+          format: date-time
+        productId:
+          type: string
+          format: uuid
+      required:
+      - code
+      - message
+    HoursBreak:
+      type: object
+      properties:
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - end
+      - start
+    HoursOverride:
+      type: object
+      description: Replaces the weekly hours from `startDate` to `endDate` inclusive.
+        Null `hours` closes those days.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        hours:
+          oneOf:
+          - $ref: '#/components/schemas/DayHours'
+          - type: 'null'
+      required:
+      - endDate
+      - hours
+      - startDate
+    Locale:
+      enum:
+      - en
+      - ar
+      type: string
+    LocalizedText:
+      type: object
+      description: One of the two may be empty; show the other in its place.
+      properties:
+        en:
+          type: string
+        ar:
+          type: string
+      required:
+      - ar
+      - en
+    LoginRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    MarketplaceOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        workspaceId:
+          type: string
+          format: uuid
+        branchId:
+          type: string
+          format: uuid
+        customerFirstName:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderItem'
+        totalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        paymentStatus:
+          $ref: '#/components/schemas/PaymentStatus'
+        pickupAt:
+          type: string
+          format: date-time
+        estimatedReadyAt:
+          type: string
+          format: date-time
+        noShowAllowedAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        rejectReason:
+          type:
+          - string
+          - 'null'
+        pinLockedUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        verifiedBy:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+          description: The order's version. A greater string is a later version.
+        pickupPin:
+          type: string
+        pickupToken:
+          type: string
+      required:
+      - branchId
+      - code
+      - createdAt
+      - customerFirstName
+      - estimatedReadyAt
+      - id
+      - items
+      - noShowAllowedAt
+      - paymentStatus
+      - pickupAt
+      - pickupPin
+      - pickupToken
+      - pinLockedUntil
+      - rejectReason
+      - status
+      - totalQar
+      - updatedAt
+      - verifiedBy
+      - workspaceId
+    NewOrderItemRequest:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          maximum: 99
+          minimum: 1
+        optionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+        note:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+      required:
+      - productId
+      - qty
+    NewOrderRequest:
+      type: object
+      properties:
+        branchId:
+          type: string
+          format: uuid
+        customerFirstName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        pickupAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        paymentStatus:
+          $ref: '#/components/schemas/PaymentStatus'
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/NewOrderItemRequest'
+      required:
+      - branchId
+      - customerFirstName
+      - items
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+        workspaceId:
+          type: string
+          format: uuid
+        branchId:
+          type: string
+          format: uuid
+        customerFirstName:
+          type: string
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderItem'
+        totalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        paymentStatus:
+          $ref: '#/components/schemas/PaymentStatus'
+        pickupAt:
+          type: string
+          format: date-time
+        estimatedReadyAt:
+          type: string
+          format: date-time
+        noShowAllowedAt:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        rejectReason:
+          type:
+          - string
+          - 'null'
+        pinLockedUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        verifiedBy:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+          description: The order's version. A greater string is a later version.
+      required:
+      - branchId
+      - code
+      - createdAt
+      - customerFirstName
+      - estimatedReadyAt
+      - id
+      - items
+      - noShowAllowedAt
+      - paymentStatus
+      - pickupAt
+      - pinLockedUntil
+      - rejectReason
+      - status
+      - totalQar
+      - updatedAt
+      - verifiedBy
+      - workspaceId
+    OrderHistoryEntry:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        actorName:
+          type:
+          - string
+          - 'null'
+          description: Null for the customer.
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - actorName
+      - createdAt
+      - id
+      - status
+    OrderItem:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        nameSnapshot:
+          $ref: '#/components/schemas/LocalizedText'
+        imageUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+        qty:
+          type: integer
+        optionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderItemOption'
+        unitPriceQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: Includes the options' price deltas.
+        lineTotalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        note:
+          type:
+          - string
+          - 'null'
+      required:
+      - imageUrl
+      - lineTotalQar
+      - nameSnapshot
+      - note
+      - optionIds
+      - options
+      - productId
+      - qty
+      - unitPriceQar
+    OrderItemOption:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        groupName:
+          $ref: '#/components/schemas/LocalizedText'
+        name:
+          $ref: '#/components/schemas/LocalizedText'
+        priceDeltaQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+      required:
+      - groupName
+      - id
+      - name
+      - priceDeltaQar
+    OrderPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        next:
+          type:
+          - string
+          - 'null'
+          description: The `cursor` of the next page.
+      required:
+      - next
+      - results
+    OrderStatus:
+      enum:
+      - new
+      - accepted
+      - preparing
+      - ready
+      - picked_up
+      - rejected
+      - cancelled
+      - no_show
+      type: string
+    OrderStatusUpdateRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        updatedAt:
+          type: string
+          format: date-time
+        rejectReason:
+          type:
+          - string
+          - 'null'
+          maxLength: 500
+      required:
+      - status
+      - updatedAt
+    OrderSummary:
+      type: object
+      properties:
+        todayCount:
+          type: integer
+          description: Orders created today in Qatar.
+        doneTodayCount:
+          type: integer
+          description: Orders finished today in Qatar.
+      required:
+      - doneTodayCount
+      - todayCount
+    PaymentStatus:
+      enum:
+      - paid
+      - pay_at_pickup
+      type: string
+    PickupVerificationRequest:
+      type: object
+      description: Exactly one of `pin` and `token`.
+      properties:
+        pin:
+          type: string
+          minLength: 1
+        token:
+          type: string
+          minLength: 1
+          maxLength: 200
+    Role:
+      enum:
+      - owner
+      - manager
+      - staff
+      type: string
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - token
+      - user
+    Token:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        photoUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        locale:
+          $ref: '#/components/schemas/Locale'
+        emailVerified:
+          type: boolean
+      required:
+      - displayName
+      - email
+      - emailVerified
+      - id
+      - locale
+      - photoUrl
+    UserUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        locale:
+          $ref: '#/components/schemas/Locale'
+    WeeklyHours:
+      type: object
+      description: Day 0 is Sunday. A closed day is null.
+      properties:
+        '0':
+          oneOf:
+          - $ref: '#/components/schemas/DayHours'
+          - type: 'null'
+        '1':
+          oneOf:
+          - $ref: '#/components/schemas/DayHours'
+          - type: 'null'
+        '2':
+          oneOf:
+          - $ref: '#/components/schemas/DayHours'
+          - type: 'null'
+        '3':
+          oneOf:
+          - $ref: '#/components/schemas/DayHours'
+          - type: 'null'
+        '4':
+          oneOf:
+          - $ref: '#/components/schemas/DayHours'
+          - type: 'null'
+        '5':
+          oneOf:
+          - $ref: '#/components/schemas/DayHours'
+          - type: 'null'
+        '6':
+          oneOf:
+          - $ref: '#/components/schemas/DayHours'
+          - type: 'null'
+      required:
+      - '0'
+      - '1'
+      - '2'
+      - '3'
+      - '4'
+      - '5'
+      - '6'
+    Workspace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        logoUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        bannerUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        phone:
+          type: string
+        status:
+          $ref: '#/components/schemas/WorkspaceStatus'
+        ownerId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+      - bannerUrl
+      - createdAt
+      - id
+      - logoUrl
+      - nameAr
+      - nameEn
+      - ownerId
+      - phone
+      - role
+      - status
+    WorkspaceStatus:
+      enum:
+      - pending_review
+      - active
+      - suspended
+      type: string
+    ResourceChange:
+      type: object
+      properties:
+        resource:
+          type: string
+          enum:
+          - workspace
+          - branches
+          - menu
+          - team
+        workspaceId:
+          type: string
+          format: uuid
+      required:
+      - resource
+      - workspaceId
+  securitySchemes:
+    marketplaceKey:
+      type: http
+      scheme: bearer
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,82 @@
+"""Every tenant object is authorized through these functions, against the database, on each request.
+
+An object of another workspace is 404. An unassigned branch of the caller's own workspace is 403.
+"""
+
+from typing import NamedTuple
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+
+from accounts.models import User
+from common.errors import NotFoundError, PermissionDeniedError
+from workspaces.models import Branch, Membership, MembershipStatus, Role
+
+
+class BranchScope(NamedTuple):
+    """One branch, or every branch of the workspace when `branch_id` is None."""
+
+    workspace_id: UUID
+    branch_id: UUID | None
+
+
+def filter_active_memberships(user: User) -> QuerySet[Membership]:
+    return Membership.objects.filter(user_id=user.id, status=MembershipStatus.ACTIVE)
+
+
+def get_membership(*, user: User, workspace_id: UUID) -> Membership:
+    try:
+        return filter_active_memberships(user).get(workspace_id=workspace_id)
+    except Membership.DoesNotExist as error:
+        raise NotFoundError from error
+
+
+def require_branch_access(*, user: User, workspace_id: UUID, branch_id: UUID) -> Membership:
+    """`workspace_id` and `branch_id` must come from the same stored object."""
+    membership = get_membership(user=user, workspace_id=workspace_id)
+    if not membership.can_access_branch(branch_id):
+        raise PermissionDeniedError
+    return membership
+
+
+def get_branch_for_user(*, user: User, branch_id: UUID) -> Branch:
+    branch = Branch.objects.filter(id=branch_id, archived=False).first()
+    if branch is None:
+        raise NotFoundError
+    require_branch_access(user=user, workspace_id=branch.workspace_id, branch_id=branch.id)
+    return branch
+
+
+def filter_accessible_branches(memberships: list[Membership]) -> QuerySet[Branch]:
+    owned_workspace_ids = [membership.workspace_id for membership in memberships if membership.role == Role.OWNER]
+    assigned_branch_ids = [branch_id for membership in memberships for branch_id in membership.branch_ids]
+    return Branch.objects.filter(
+        Q(workspace_id__in=owned_workspace_ids) | Q(id__in=assigned_branch_ids), archived=False
+    )
+
+
+def list_branch_scopes(*, user: User, workspace_id: UUID | None, branch_id: UUID | None) -> list[BranchScope]:
+    """Return what the user may read, narrowed by the given ids. Archived branches are included for their history."""
+    if branch_id:
+        return [_get_branch_scope(user=user, workspace_id=workspace_id, branch_id=branch_id)]
+    if workspace_id:
+        return _list_membership_scopes(get_membership(user=user, workspace_id=workspace_id))
+    return [scope for membership in filter_active_memberships(user) for scope in _list_membership_scopes(membership)]
+
+
+def _get_branch_scope(*, user: User, workspace_id: UUID | None, branch_id: UUID) -> BranchScope:
+    try:
+        membership = filter_active_memberships(user).get(workspace__branches=branch_id)
+    except Membership.DoesNotExist as error:
+        raise NotFoundError from error
+    if workspace_id and workspace_id != membership.workspace_id:
+        raise NotFoundError
+    if not membership.can_access_branch(branch_id):
+        raise PermissionDeniedError
+    return BranchScope(membership.workspace_id, branch_id)
+
+
+def _list_membership_scopes(membership: Membership) -> list[BranchScope]:
+    if membership.role == Role.OWNER:
+        return [BranchScope(membership.workspace_id, None)]
+    return [BranchScope(membership.workspace_id, branch_id) for branch_id in membership.branch_ids]
