@@ -1,8 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '@/src/lib/use-is-online';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/spacing';
 
@@ -10,11 +9,9 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
 
-const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe(listener);
-
 export function OfflineBar() {
   const { t } = useTranslation();
-  const isOnline = useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
+  const isOnline = useIsOnline();
   useAnnouncement(isOnline ? undefined : t('components.offline'));
 
   if (isOnline) return null;

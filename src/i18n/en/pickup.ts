@@ -1,1 +1,32 @@
-export const pickup = {};
+export const pickup = {
+  title: 'Verify pickup',
+  scan: 'Scan QR',
+  scanHint: 'Point the camera at the QR code on the customer’s phone.',
+  scanPrompt: 'Ask the customer to show their QR code',
+  closeScanner: 'Close the camera',
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  cameraDenied: {
+    title: 'Camera access is off',
+    detail: 'Allow the camera in settings to scan QR codes. The PIN below works without it.',
+  },
+  cameraFailed: 'The camera could not start. Enter the PIN instead.',
+  pin: 'Pickup PIN',
+  pinPrompt: 'Or enter their 6-digit PIN',
+  mismatch: 'Code does not match this order',
+  attemptsRemaining_one: '{{count}} attempt left',
+  attemptsRemaining_other: '{{count}} attempts left',
+  locked: { title: 'PIN entry is locked', detail: 'Too many wrong PINs. The QR code still works.' },
+  unlocksIn: 'Try again in',
+  offline: 'Pickup can be verified again when the connection is back.',
+  collect: 'Collect {{total}} from the customer',
+  noCode: {
+    question: 'Customer has no code?',
+    answer: 'An order cannot be handed over without its code. Ask the customer to contact marketplace support.',
+  },
+  success: { title: 'Picked up', detail: 'Hand {{code}} to {{name}}.', done: 'Done' },
+  notReady: { title: 'This order is not ready yet', detail: 'Mark it ready before you verify the pickup.' },
+  alreadyPickedUp: { title: 'Already picked up', detail: 'This order was handed over at {{time}}.' },
+  closed: { title: 'This order is closed', detail: 'Its status is “{{status}}”, so it cannot be handed over.' },
+  viewOrder: 'View order',
+};

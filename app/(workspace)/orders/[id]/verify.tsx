@@ -1,0 +1,1 @@
+export { VerifyPickupScreen as default } from '@/src/features/pickup/verify-pickup-screen';

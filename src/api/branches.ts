@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { DAY_MS, SECOND_MS } from '@/src/lib/duration';
+import { getServerTime } from '@/src/lib/server-clock';
+import { useSelectionStore } from '@/src/stores/selection-store';
+
+import { useApi } from './api-context';
+import { getBody } from './client';
+import { queryKeys } from './query-keys';
+import type { Branch } from './schema';
+import { useWorkspace } from './workspaces';
+
+const MIN_REFETCH_INTERVAL_MS = 5 * SECOND_MS;
+
+/** The server computes `openState`, so the list is refetched when the first branch opens or closes. */
+function getRefetchInterval(branches: Branch[] = []): number {
+  const delaysMs = branches.flatMap(({ openStateChangesAt }) =>
+    openStateChangesAt ? [Date.parse(openStateChangesAt) - getServerTime()] : [],
+  );
+  return Math.max(MIN_REFETCH_INTERVAL_MS, Math.min(DAY_MS, ...delaysMs));
+}
+
+/** The branches of the selected workspace that the user can access. */
+export function useBranches() {
+  const api = useApi();
+  const { id } = useWorkspace();
+  return useQuery({
+    queryKey: queryKeys.branches(id),
+    queryFn: () => getBody(api.GET('/workspaces/{id}/branches', { params: { path: { id } } })),
+    refetchInterval: (query) => getRefetchInterval(query.state.data),
+  });
+}
+
+export function useSelectedBranch(): Branch | undefined {
+  const branches = useBranches().data;
+  const branchId = useSelectionStore((selection) => selection.branchId);
+  return branches?.find((branch) => branch.id === branchId) ?? branches?.[0];
+}

@@ -1,0 +1,69 @@
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { ApiError } from '@/src/lib/request-errors';
+
+import { useApi } from './api-context';
+import { getBody, type ApiClient } from './client';
+import { storeOrder } from './order-cache';
+import { fetchOrder } from './orders';
+import type { Order, OrderStatus } from './schema';
+
+/** After a write, the next action takes the same position on screen. It stays busy for longer than a double tap. */
+const REPEAT_TAP_GUARD_MS = 600;
+
+export type OrderChange = { status: OrderStatus; rejectReason?: string } | { pin: string } | { token: string };
+
+interface OrderWrite {
+  order: Order;
+  change: OrderChange;
+  /** The previous attempt got no answer and may have been applied. */
+  isRetry: boolean;
+}
+
+interface OrderWriteCallbacks {
+  onSuccess?: (order: Order) => void;
+  /** `retry` refetches the order, and repeats the write only if it was not applied. */
+  onError: (error: Error, retry: () => void) => void;
+}
+
+async function sendOrderWrite(api: ApiClient, { order, change, isRetry }: OrderWrite): Promise<Order> {
+  if (isRetry) {
+    const freshOrder = await fetchOrder(api, order.id);
+    if (freshOrder.status === ('status' in change ? change.status : 'picked_up')) return freshOrder;
+  }
+  const params = { path: { id: order.id } };
+  return 'status' in change
+    ? getBody(api.PATCH('/orders/{id}/status', { params, body: { ...change, updatedAt: order.updatedAt } }))
+    : getBody(api.POST('/orders/{id}/verify', { params, body: change }));
+}
+
+/** Changes the status of `order` or verifies its pickup. One write per order is in flight at a time, on any screen. */
+export function useOrderWrite(order: Order, { onSuccess, onError }: OrderWriteCallbacks) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const mutationKey = ['order-write', order.id];
+
+  const mutation = useMutation({
+    mutationKey,
+    mutationFn: (write: OrderWrite) => sendOrderWrite(api, write),
+    onSuccess: async (changedOrder) => {
+      storeOrder(queryClient, changedOrder);
+      onSuccess?.(changedOrder);
+      await new Promise((resolve) => setTimeout(resolve, REPEAT_TAP_GUARD_MS));
+    },
+    onError: (error, write) => {
+      if (error instanceof ApiError && error.body.order) storeOrder(queryClient, error.body.order);
+      onError(error, () => startWrite({ ...write, isRetry: true }));
+    },
+  });
+
+  function startWrite(write: OrderWrite): void {
+    // Read from the mutation cache, because taps can arrive before React has rendered the busy state.
+    if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(write);
+  }
+
+  return {
+    submit: (change: OrderChange) => startWrite({ order, change, isRetry: false }),
+    isBusy: useIsMutating({ mutationKey }) > 0,
+  };
+}

@@ -1,0 +1,73 @@
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { SECOND_MS } from '@/src/lib/duration';
+import { useIsForeground } from '@/src/lib/use-is-foreground';
+import { useIsOnline } from '@/src/lib/use-is-online';
+import { useServices } from '@/src/services/services-context';
+import { useStreamStore } from '@/src/stores/stream-store';
+
+import { storeOrder } from './order-cache';
+import { openOrderStream } from './order-stream';
+import { queryKeys } from './query-keys';
+import type { ResourceChange } from './schema';
+
+export const DISCONNECTED_POLL_INTERVAL_MS = 15 * SECOND_MS;
+const CONNECTED_POLL_INTERVAL_MS = 60 * SECOND_MS;
+
+async function refetchAfterSubscription(queryClient: QueryClient): Promise<void> {
+  // A request that started before the subscription can miss an order that no event will deliver.
+  await queryClient.cancelQueries({ queryKey: queryKeys.openOrders });
+  await queryClient.invalidateQueries();
+}
+
+function refetchOrders(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: queryKeys.orders }, { cancelRefetch: false });
+}
+
+function refetchResource(queryClient: QueryClient, { resource, workspaceId }: ResourceChange): void {
+  const queryKey =
+    resource === 'workspace' ? queryKeys.workspaces : [...queryKeys.workspaceData(workspaceId), resource];
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+/** Keeps the cache current through the order stream, push messages and polling. */
+export function useLiveUpdates(): void {
+  const { apiUrl, networkMonitor, push } = useServices();
+  const queryClient = useQueryClient();
+  const isLive = useStreamStore((stream) => stream.status === 'live');
+  const isForeground = useIsForeground();
+  const isActive = useIsOnline() && isForeground;
+
+  useEffect(() => {
+    if (!isActive) return;
+    const closeStream = openOrderStream(apiUrl, {
+      onReady: () => {
+        useStreamStore.setState({ status: 'live' });
+        void refetchAfterSubscription(queryClient);
+      },
+      onOrder: (order) => storeOrder(queryClient, order),
+      onResourceChange: (change) => refetchResource(queryClient, change),
+      onDisconnect: () => {
+        useStreamStore.setState({ status: 'reconnecting' });
+        networkMonitor.checkReachability();
+        // Covers the gap until the first poll, and ends the session if the stream was refused with a 401.
+        refetchOrders(queryClient);
+      },
+    });
+    return () => {
+      closeStream();
+      useStreamStore.setState({ status: 'connecting' });
+    };
+  }, [apiUrl, isActive, networkMonitor, queryClient]);
+
+  // `refetchInterval` would not do: every write to the cache restarts its timer.
+  useEffect(() => {
+    if (!isActive) return;
+    const intervalMs = isLive ? CONNECTED_POLL_INTERVAL_MS : DISCONNECTED_POLL_INTERVAL_MS;
+    const timer = setInterval(() => refetchOrders(queryClient), intervalMs);
+    return () => clearInterval(timer);
+  }, [isActive, isLive, queryClient]);
+
+  useEffect(() => push?.onMessage(() => refetchOrders(queryClient)), [push, queryClient]);
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/src/components/icon';
+import { Text } from '@/src/components/text';
+import { useIsOnline } from '@/src/lib/use-is-online';
+import { useStreamStore } from '@/src/stores/stream-store';
+import { colors } from '@/src/theme/colors';
+import { spacing } from '@/src/theme/spacing';
+
+export function StreamIndicator() {
+  const { t } = useTranslation();
+  const status = useStreamStore((stream) => stream.status);
+  // The offline bar already explains the missing connection.
+  if (!useIsOnline()) return null;
+
+  return (
+    <View accessible role="status" style={styles.indicator}>
+      <Icon name={status === 'live' ? 'radio-outline' : 'sync-outline'} size={16} color={colors.onBrand} />
+      <Text variant="label" color={colors.onBrand}>
+        {t(`orders.stream.${status}`)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { Order } from '@/src/api/schema';
+import { interactionStyles } from '@/src/theme/motion';
+
+interface OrderLinkProps extends PropsWithChildren {
+  order: Order;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Opens the order's detail. Its accessible name is its content, so a screen reader reads the whole summary. */
+export function OrderLink({ order, style, children }: OrderLinkProps) {
+  return (
+    <Pressable
+      role="link"
+      onPress={() => router.navigate(`/orders/${order.id}`)}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: interactionStyles.pressed.opacity } });

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useBranches, useSelectedBranch } from '@/src/api/branches';
+import { EmptyState } from '@/src/components/empty-state';
+import { OfflineBar } from '@/src/components/offline-bar';
+import { QueryFallback } from '@/src/components/query-fallback';
+import { useRefreshControl } from '@/src/components/use-refresh-control';
+import { sizes, spacing } from '@/src/theme/spacing';
+
+import { BranchOrders } from './branch-orders';
+import { OrdersHeader } from './header/orders-header';
+import { TicketSkeleton } from './list/ticket-skeleton';
+import { WorkspaceBanner } from './workspace-banner';
+
+function OrdersWithoutBranch() {
+  const { t } = useTranslation();
+  const branchesQuery = useBranches();
+  const refreshControl = useRefreshControl(branchesQuery.refetch);
+
+  return (
+    <>
+      <OrdersHeader branch={undefined} />
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <WorkspaceBanner />
+        {branchesQuery.data ? (
+          <EmptyState illustration="branch" title={t('orders.noBranch.title')} detail={t('orders.noBranch.detail')} />
+        ) : (
+          <QueryFallback query={branchesQuery} skeleton={<TicketSkeleton />} />
+        )}
+      </ScrollView>
+      <OfflineBar />
+    </>
+  );
+}
+
+export function OrdersScreen() {
+  const branch = useSelectedBranch();
+  return <View style={styles.screen}>{branch ? <BranchOrders branch={branch} /> : <OrdersWithoutBranch />}</View>;
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+});

@@ -1,0 +1,24 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/src/components/screen';
+import { Text } from '@/src/components/text';
+import { colors } from '@/src/theme/colors';
+
+import { LanguageGroup } from './language-group';
+import { ProfileCard } from './profile-card';
+import { SignOutGroup } from './sign-out-group';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.settings')} isTab>
+      <ProfileCard />
+      <LanguageGroup />
+      <SignOutGroup />
+      <Text variant="detail" align="center" color={colors.tertiary}>
+        {t('settings.version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
+}
