@@ -2,11 +2,11 @@
 import { chromium } from '@playwright/test';
 import path from 'node:path';
 
+import { findChromium } from '../../e2e/harness/chromium';
 import { brandMark } from '../../src/theme/brand-mark';
 import { colors } from '../../src/theme/colors';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/images');
-const CHROMIUM_PATH = process.env.CHROMIUM_PATH ?? '/usr/bin/chromium';
 
 /** Android launchers may crop everything outside the central 61% of an adaptive icon. */
 const ADAPTIVE_ICON_SCALE = 0.66;
@@ -46,7 +46,7 @@ const IMAGES = [
 ];
 
 async function renderIcons() {
-  const browser = await chromium.launch({ executablePath: CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   try {
     const page = await browser.newPage();
     for (const { name, size, content } of IMAGES) {

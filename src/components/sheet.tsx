@@ -6,7 +6,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '@/src/services/services-context';
 import { colors } from '@/src/theme/colors';
 import { shadows } from '@/src/theme/shadows';
 import { radii, sizes, spacing } from '@/src/theme/spacing';
@@ -31,19 +30,18 @@ interface SheetProps {
 
 export function Sheet({ isVisible, onClose, title, subtitle, children, footer }: SheetProps) {
   const { t } = useTranslation();
-  const { isRtl } = useServices().layoutDirection;
   const insets = useSafeAreaInsets();
   const { isMounted, dragGesture, backdropStyle, cardStyle } = useSheetMotion(isVisible, onClose);
 
   if (!isMounted) return null;
-  // A modal is a separate native window, so it needs its own gesture root, direction and toast host.
+  // A modal is a separate native window, so it needs its own gesture root and toast host.
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView style={[styles.root, isRtl && styles.rtl, !isVisible && styles.closing]}>
-        <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
-          <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.root} />
-        </Animated.View>
+      <GestureHandlerRootView style={[styles.root, !isVisible && styles.closing]}>
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.frame}>
+          <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
+            <Pressable tabIndex={-1} onPress={() => onClose()} style={styles.root} />
+          </Animated.View>
           <Animated.View
             aria-hidden={!isVisible}
             onAccessibilityEscape={onClose}
@@ -77,7 +75,7 @@ export function Sheet({ isVisible, onClose, title, subtitle, children, footer }:
             {footer && <View style={styles.footer}>{footer}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
-        {isVisible && <ToastHost />}
+        {isVisible && <ToastHost isInModal />}
       </GestureHandlerRootView>
     </Modal>
   );
@@ -85,7 +83,6 @@ export function Sheet({ isVisible, onClose, title, subtitle, children, footer }:
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  rtl: { direction: 'rtl' },
   closing: { pointerEvents: 'none' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   frame: {
@@ -93,7 +90,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingHorizontal: CARD_INSET,
-    pointerEvents: 'box-none',
   },
   card: {
     flexShrink: 1,

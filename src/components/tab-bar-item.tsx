@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   badgeRing: {
     position: 'absolute',
     top: -6,
-    end: 2,
+    start: 34,
     padding: 2,
     borderRadius: radii.full,
     backgroundColor: colors.page,

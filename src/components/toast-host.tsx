@@ -49,13 +49,13 @@ function ActiveToast({ content }: { content: BannerContent }) {
 }
 
 /**
- * A modal covers the root host, so each `Sheet` mounts its own. The newest host displays the toast,
+ * A modal covers the root host, so each `Sheet` mounts its own. The topmost host displays the toast,
  * which therefore stays visible when a sheet opens or closes.
  */
-export function ToastHost() {
+export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
-  useEffect(() => registerToastHost(hostId), [hostId]);
+  useEffect(() => registerToastHost(hostId, isInModal), [hostId, isInModal]);
   return toast && <ActiveToast key={toast.id} content={toast} />;
 }
 

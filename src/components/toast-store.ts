@@ -4,7 +4,7 @@ import type { BannerContent } from './banner';
 
 interface ToastState {
   toast: (BannerContent & { id: number }) | null;
-  /** Mounted `ToastHost` instances, oldest first. The last one displays `toast`. */
+  /** Mounted `ToastHost` instances, lowest first. The last one displays `toast`. */
   hostIds: string[];
 }
 
@@ -15,8 +15,8 @@ export function clearToast() {
 }
 
 /** Returns the function that unregisters `hostId`. A toast does not outlive the last host. */
-export function registerToastHost(hostId: string) {
-  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+export function registerToastHost(hostId: string, isInModal: boolean) {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: isInModal ? [...hostIds, hostId] : [hostId, ...hostIds] }));
   return () =>
     useToastStore.setState((state) => {
       const hostIds = state.hostIds.filter((id) => id !== hostId);

@@ -14,7 +14,7 @@ export function DohaSkyline() {
       <G fill={illustrationColors.sand}>
         <Path d="M62 196v-90c0-14 6-22 11-25l1-15 1 15c5 3 11 11 11 25v90z" />
         <Path d="M228 196c9-34 9-62 2-92h28c-7 30-7 58 2 92z" />
-        <Path d="M92 196l14-40h14l14 40z" />
+        <Path d="M196 196l10-30h12l10 30z" />
       </G>
       <Path
         d="M67 110h14M67 122h14M67 134h14M67 146h14M237 112l14 22-14 24 16 26M251 112l-14 22 14 24-16 26"

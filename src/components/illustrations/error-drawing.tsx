@@ -6,7 +6,7 @@ export function ErrorDrawing() {
   return (
     <>
       <Path d="M98 132c0-7 12-8 22-8 12-6 40-3 42 8z" fill={illustrationColors.skinDark} />
-      <G transform="translate(80 106) rotate(98)">
+      <G transform="translate(80 102) rotate(98)">
         <Path d="M-24-30h48l-7 62h-34z" fill={colors.page} stroke={colors.peach} strokeWidth={2} />
         <Path d="M-22.5-12h45l-3 26h-39z" fill={colors.brand} />
         <Rect x={-27} y={-35} width={54} height={8} rx={4} fill={colors.brandDarkest} />

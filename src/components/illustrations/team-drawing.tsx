@@ -23,6 +23,11 @@ export function TeamDrawing() {
         strokeWidth={2}
       />
       <Path d="M93 78q7 7 14 0M56 91q4 4 8 0M135 90q5 5 10 0" stroke={colors.brandDarkest} strokeWidth={2.2} />
+      <Path
+        d="M93.5 70v1M106.5 70v1M55.5 85v.5M64.5 85v.5M135 85v.5M145 85v.5"
+        stroke={colors.body}
+        strokeWidth={2.8}
+      />
       <Sparkle x={144} y={48} radius={7} />
     </>
   );

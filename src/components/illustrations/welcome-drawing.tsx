@@ -6,20 +6,16 @@ import { BagMark } from '../bag-mark';
 import { DohaSkyline } from './doha-skyline';
 import { Sparkle } from './sparkle';
 
+const ARCH_PATH = 'M26 210v-90C26 56 110 40 160 6c50 34 134 50 134 114v90z';
+
 export function WelcomeDrawing() {
   return (
     <>
-      {/* Pointed arch of the pickup window */}
-      <Path
-        d="M26 210v-90C26 56 110 40 160 6c50 34 134 50 134 114v90z"
-        fill={colors.cream}
-        stroke={colors.peach}
-        strokeWidth={3}
-      />
+      <Path d={ARCH_PATH} fill={colors.cream} />
       <DohaSkyline />
       <Rect x={27.5} y={194} width={265} height={16} fill={colors.peach} />
       {/* Server's arm under the bag */}
-      <Path d="M28 170l62 6-2 22-60 4z" fill={colors.brandDarkest} />
+      <Path d="M26 170l64 6-2 22-62 4z" fill={colors.brandDarkest} />
       <Path
         d="M92 178c14-1 22-8 36-8h50a5.5 5.5 0 0 1 2 10.5c-16 9-36 16-56 16l-33-1z"
         fill={illustrationColors.skin}
@@ -28,17 +24,16 @@ export function WelcomeDrawing() {
       <BagMark transform="translate(76 36) scale(1.62)" />
       <Path d="M108 180l16-15a5.5 5.5 0 0 1 8 7l-8 12z" fill={illustrationColors.skin} />
       {/* Customer's arm in a thobe sleeve */}
-      <G stroke={illustrationColors.skinDark} strokeWidth={7.5}>
-        <Path d="M222 131l-24-5M222 138l-27-2M222 145l-25 1M224 150l-21 5M230 132l-16-17" />
+      <G transform="translate(250 150) rotate(10)">
+        <Path
+          d="M0-10c-8 0-12-3-17-7l-11-9a4.5 4.5 0 0 0-6.5 6l7 8H-53a3.5 3.5 0 0 0 0 7h-3a3.5 3.5 0 0 0 0 7h2a3.5 3.5 0 0 0 0 7h5a3.2 3.2 0 0 0 0 6.4h25C-14 15.4-10 10 0 10z"
+          fill={illustrationColors.skinDark}
+        />
+        <Path d="M-53-5h15M-54 2h16M-49 9h11" stroke={colors.brandDarkest} strokeOpacity={0.35} strokeWidth={1} />
+        <Path d="M-2-13l43-5 6.4 36L-2 13zM9-14v28" fill={colors.page} stroke={colors.cardBorder} strokeWidth={1.5} />
+        <Circle cx={3.5} cy={6} r={1.8} fill={illustrationColors.maroon} />
       </G>
-      <Path d="M216 127c10-1 18 5 30 9l-3 20c-10-1-18-1-27-3z" fill={illustrationColors.skinDark} />
-      <Path
-        d="M243 131l49 9v36l-53-16zM254 133l-4 30"
-        fill={colors.page}
-        stroke={colors.cardBorder}
-        strokeWidth={1.5}
-      />
-      <Circle cx={246.5} cy={153} r={1.8} fill={illustrationColors.maroon} />
+      <Path d={ARCH_PATH} stroke={illustrationColors.sand} strokeWidth={4} />
       {/* Counter with a Sadu-style band */}
       <Path d="M20 216h280v26a12 12 0 0 1-12 12H32a12 12 0 0 1-12-12z" fill={colors.brand} />
       <Path d={`M34 237${'l9-7 9 7'.repeat(14)}${'l-9 7-9-7'.repeat(14)}`} stroke={colors.peach} strokeWidth={2} />
