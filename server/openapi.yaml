@@ -307,8 +307,8 @@ paths:
   /orders:
     get:
       operationId: listOrders
-      description: List open orders by pickup time, or done orders newest first. Without
-        ids, covers all the caller's branches.
+      description: List open orders by pickup time, or done orders newest first. Ids
+        narrow the caller's branches.
       parameters:
       - in: query
         name: branchId
@@ -892,7 +892,9 @@ components:
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
         paymentStatus:
-          $ref: '#/components/schemas/PaymentStatus'
+          oneOf:
+          - $ref: '#/components/schemas/PaymentStatus'
+          - $ref: '#/components/schemas/Null'
         pickupAt:
           type: string
           format: date-time
@@ -989,7 +991,9 @@ components:
           - 'null'
           format: date-time
         paymentStatus:
-          $ref: '#/components/schemas/PaymentStatus'
+          oneOf:
+          - $ref: '#/components/schemas/PaymentStatus'
+          - $ref: '#/components/schemas/Null'
         items:
           type: array
           items:
@@ -998,6 +1002,8 @@ components:
       - branchId
       - customerFirstName
       - items
+    'Null':
+      type: 'null'
     Order:
       type: object
       properties:
@@ -1023,7 +1029,9 @@ components:
           format: decimal
           pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
         paymentStatus:
-          $ref: '#/components/schemas/PaymentStatus'
+          oneOf:
+          - $ref: '#/components/schemas/PaymentStatus'
+          - $ref: '#/components/schemas/Null'
         pickupAt:
           type: string
           format: date-time

@@ -33,7 +33,7 @@ def _list_requested_scopes(user: User, query: dict[str, Any]) -> list[BranchScop
 class OrderListView(APIView):
     @extend_schema(operation_id="listOrders", parameters=[OrderListQuerySerializer], responses=OrderPageSerializer)
     def get(self, request: AuthenticatedRequest) -> Response:
-        """List open orders by pickup time, or done orders newest first. Without ids, covers all the caller's branches."""
+        """List open orders by pickup time, or done orders newest first. Ids narrow the caller's branches."""
         query = validate_input(OrderListQuerySerializer, request.query_params)
         list_orders = selectors.list_done_orders if query["state"] == "done" else selectors.list_open_orders
         page = list_orders(
