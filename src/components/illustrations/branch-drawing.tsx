@@ -7,9 +7,16 @@ import { Sparkle } from './sparkle';
 export function BranchDrawing() {
   return (
     <>
-      <Rect x={54} y={74} width={92} height={57} fill={colors.page} stroke={colors.peach} strokeWidth={2} />
+      <Rect
+        transform="translate(54 74)"
+        width={92}
+        height={57}
+        fill={colors.page}
+        stroke={colors.peach}
+        strokeWidth={2}
+      />
       <Path d="M66 132v-22c0-8 6-11 12-16 6 5 12 8 12 16v22z" fill={colors.brandDarkest} />
-      <Rect x={102} y={97} width={33} height={21} rx={4} fill={illustrationColors.sand} />
+      <Rect transform="translate(102 97)" width={33} height={21} rx={4} fill={illustrationColors.sand} />
       <Path d="M99 120h39" stroke={colors.brand} strokeWidth={3.5} />
       <Path
         d="M56 58h88l8 20a10.4 10.4 0 0 1-20.8 0 10.4 10.4 0 0 1-20.8 0 10.4 10.4 0 0 1-20.8 0 10.4 10.4 0 0 1-20.8 0A10.4 10.4 0 0 1 48 78z"

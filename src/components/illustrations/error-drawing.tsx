@@ -9,7 +9,7 @@ export function ErrorDrawing() {
       <G transform="translate(80 102) rotate(98)">
         <Path d="M-24-30h48l-7 62h-34z" fill={colors.page} stroke={colors.peach} strokeWidth={2} />
         <Path d="M-22.5-12h45l-3 26h-39z" fill={colors.brand} />
-        <Rect x={-27} y={-35} width={54} height={8} rx={4} fill={colors.brandDarkest} />
+        <Rect transform="translate(-27 -35)" width={54} height={8} rx={4} fill={colors.brandDarkest} />
       </G>
       <Circle cx={132} cy={113} r={3.5} fill={illustrationColors.skinDark} />
       <Circle cx={143} cy={106} r={2.2} fill={illustrationColors.skinDark} />

@@ -17,7 +17,7 @@ export function KitchenDrawing() {
       <Path d="M70 108l7.5-7 7.5 7 7.5-7 7.5 7 7.5-7 7.5 7 7.5-7 7.5 7" stroke={colors.peach} strokeWidth={3} />
       <Circle cx={100} cy={60} r={6} fill={colors.brandDarkest} />
       <Path d="M64 81c5-12 20-17 36-17s31 5 36 17z" fill={colors.brandLight} />
-      <Rect x={57} y={79} width={86} height={8} rx={4} fill={colors.brandDarkest} />
+      <Rect transform="translate(57 79)" width={86} height={8} rx={4} fill={colors.brandDarkest} />
       <Sparkle x={150} y={58} />
     </>
   );

@@ -8,7 +8,7 @@ export function LockedDrawing() {
   return (
     <>
       <Path d="M78 72V54a22 22 0 0 1 44 0v18" stroke={colors.brandDarkest} strokeWidth={10} />
-      <Rect x={60} y={68} width={80} height={64} rx={15} fill={colors.brand} />
+      <Rect transform="translate(60 68)" width={80} height={64} rx={15} fill={colors.brand} />
       <Path d="M70 94v-8a8 8 0 0 1 8-8" stroke={colors.brandLight} strokeWidth={4} />
       <Circle cx={100} cy={95} r={9} fill={colors.cream} />
       <Path d="M100 98v14" stroke={colors.cream} strokeWidth={8} />

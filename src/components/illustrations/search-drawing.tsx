@@ -7,7 +7,15 @@ import { Sparkle } from './sparkle';
 export function SearchDrawing() {
   return (
     <>
-      <Rect x={52} y={32} width={72} height={99} rx={9} fill={colors.page} stroke={colors.peach} strokeWidth={2} />
+      <Rect
+        transform="translate(52 32)"
+        width={72}
+        height={99}
+        rx={9}
+        fill={colors.page}
+        stroke={colors.peach}
+        strokeWidth={2}
+      />
       <Path d="M65 49h26" stroke={colors.brandLight} strokeWidth={5} />
       <Path d="M65 66h34M65 81h22M65 96h22M65 111h30" stroke={colors.peach} strokeWidth={4} />
       <Path d="M136 104l19 21" stroke={colors.brandDarkest} strokeWidth={12} />

@@ -13,14 +13,14 @@ export function WelcomeDrawing() {
     <>
       <Path d={ARCH_PATH} fill={colors.cream} />
       <DohaSkyline />
-      <Rect x={27.5} y={194} width={265} height={16} fill={colors.peach} />
+      <Rect transform="translate(27.5 194)" width={265} height={16} fill={colors.peach} />
       {/* Server's arm under the bag */}
       <Path d="M26 170l64 6-2 22-62 4z" fill={colors.brandDarkest} />
       <Path
         d="M92 178c14-1 22-8 36-8h50a5.5 5.5 0 0 1 2 10.5c-16 9-36 16-56 16l-33-1z"
         fill={illustrationColors.skin}
       />
-      <Rect x={84} y={173} width={11} height={27} rx={4} fill={colors.brandLight} />
+      <Rect transform="translate(84 173)" width={11} height={27} rx={4} fill={colors.brandLight} />
       <BagMark transform="translate(76 36) scale(1.62)" />
       <Path d="M108 180l16-15a5.5 5.5 0 0 1 8 7l-8 12z" fill={illustrationColors.skin} />
       {/* Customer's arm in a thobe sleeve */}
@@ -37,7 +37,7 @@ export function WelcomeDrawing() {
       {/* Counter with a Sadu-style band */}
       <Path d="M20 216h280v26a12 12 0 0 1-12 12H32a12 12 0 0 1-12-12z" fill={colors.brand} />
       <Path d={`M34 237${'l9-7 9 7'.repeat(14)}${'l-9 7-9-7'.repeat(14)}`} stroke={colors.peach} strokeWidth={2} />
-      <Rect x={8} y={206} width={304} height={14} rx={7} fill={colors.brandDarkest} />
+      <Rect transform="translate(8 206)" width={304} height={14} rx={7} fill={colors.brandDarkest} />
       <Sparkle x={196} y={60} radius={8} />
       <Sparkle x={42} y={42} radius={9} color={illustrationColors.sand} />
       <Sparkle x={282} y={38} radius={6} color={illustrationColors.sand} />
