@@ -1,6 +1,6 @@
 """ASGI helpers for the code that runs outside Django's request cycle."""
 
-from collections.abc import Awaitable, Callable, MutableMapping
+from collections.abc import Awaitable, Callable, Mapping
 from typing import Any
 
 from django.conf import settings
@@ -10,10 +10,10 @@ from django.utils import translation
 from common.errors import ApiError, BodyTooLargeError
 from common.exception_handler import build_error_response
 
-Scope = MutableMapping[str, Any]
-AsgiMessage = MutableMapping[str, Any]
+Scope = Mapping[str, Any]
+AsgiMessage = Mapping[str, Any]
 Receive = Callable[[], Awaitable[AsgiMessage]]
-Send = Callable[[AsgiMessage], Awaitable[None]]
+Send = Callable[[Any], Awaitable[None]]
 AsgiApplication = Callable[[Scope, Receive, Send], Awaitable[None]]
 
 _FRAMING_HEADERS = (b"content-length", b"transfer-encoding")

@@ -24,6 +24,6 @@ class NamedModel(UuidModel):
 
     class Meta:
         abstract = True
-        constraints: list[models.BaseConstraint] = [
+        constraints = [
             models.CheckConstraint(name="%(class)s_has_name", condition=~Q(name_en="", name_ar="")),
         ]

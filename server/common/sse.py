@@ -77,11 +77,12 @@ class EventStreamConsumer(AsyncConsumer):
             return
         try:
             await self.subscribe()
-        except (ApiError, OperationalError) as error:
-            self._has_responded = True
-            await send_error(
-                self.scope, self.base_send, error if isinstance(error, ApiError) else ServiceUnavailableError()
-            )
+        except ApiError as error:
+            await send_error(self.scope, self.base_send, error)
+            raise StopConsumer from error
+        except OperationalError as error:
+            logger.error("Database operation failed: %s", error)
+            await send_error(self.scope, self.base_send, ServiceUnavailableError())
             raise StopConsumer from error
         self._has_responded = True
         await self.send({"type": "http.response.start", "status": 200, "headers": RESPONSE_HEADERS})

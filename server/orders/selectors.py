@@ -19,9 +19,8 @@ from workspaces.access import BranchScope
 CODE_PATTERN = re.compile(r"#?(?P<prefix>[A-Z]{0,2})[- ]?(?P<number>[0-9]{1,9})")
 
 # Built once and cloned by each request, which is cheaper than resolving the columns again.
-_ORDER_ROWS: QuerySet[Any, Any] = Order.objects.annotate(items_json=Cast("items", TextField())).values_list(
-    *OrderRow._fields
-)
+_ROW_COLUMNS = [Cast("items", TextField()) if name == "items_json" else name for name in OrderRow._fields]
+_ORDER_ROWS: QuerySet[Any, Any] = Order.objects.values_list(*_ROW_COLUMNS)
 _OPEN_ORDER_ROWS = _ORDER_ROWS.filter(IS_OPEN).order_by("pickup_at", "id")
 _DONE_ORDER_ROWS = _ORDER_ROWS.filter(IS_DONE).order_by("-updated_at", "-id")
 

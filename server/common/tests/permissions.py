@@ -1,0 +1,3 @@
+from testing.permissions import PermissionRow, allow_anyone
+
+ROWS = [PermissionRow("GET", "/health", allow_anyone(204))]

@@ -1,0 +1,16 @@
+from marketplace.tests.requests import build_item, build_order_body
+from menu.tests.factories import ProductFactory
+from orders.tests.permissions import target_order
+from testing.permissions import Call, PermissionRow, allow_marketplace
+
+
+def prepare_intake(branch):
+    body = build_order_body(branch, build_item(ProductFactory(workspace=branch.workspace)))
+    return Call(data=body, headers={"Idempotency-Key": "key"})
+
+
+ROWS = [
+    PermissionRow("POST", "/marketplace/orders", allow_marketplace(201), prepare_intake),
+    PermissionRow("GET", "/marketplace/orders/{id}", allow_marketplace(200), target_order),
+    PermissionRow("POST", "/marketplace/orders/{id}/cancel", allow_marketplace(200), target_order),
+]
