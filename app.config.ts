@@ -16,11 +16,11 @@ function getApiUrl(): string | undefined {
 
 /** The Firebase plugins fail prebuild without the service files of both platforms. */
 function getFirebasePlugins(): string[] {
-  const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
-  if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICES_PLIST)) {
+  const hasAndroidFile = Boolean(process.env.GOOGLE_SERVICES_JSON);
+  if (hasAndroidFile !== Boolean(process.env.GOOGLE_SERVICES_PLIST)) {
     throw new Error('GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST must be set together');
   }
-  return GOOGLE_SERVICES_JSON ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : [];
+  return hasAndroidFile ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : [];
 }
 
 export default function createConfig(): ExpoConfig {

@@ -30,7 +30,9 @@ def main() -> None:
         name = conninfo_to_dict(url).get("dbname")
         if not name:
             sys.exit("DATABASE_URL must end in a database name")
-        with psycopg.connect(url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS) as connection:
+        with psycopg.connect(
+            url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
+        ) as connection:
             actions[action](connection, str(name))
     except psycopg.Error as error:
         reason = str(error).splitlines()[0]
