@@ -14,14 +14,22 @@ declare module '@tanstack/react-query' {
 
 export const CACHE_MAX_AGE_MS = 7 * DAY_MS;
 
-export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'query-cache' }),
-  maxAge: CACHE_MAX_AGE_MS,
-  // Cached responses have the shapes of the app version that stored them.
-  buster: Constants.expoConfig?.version,
-  dehydrateOptions: {
-    // The default drops a query whose last refetch failed, which is the state that precedes an offline start.
-    shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
-    shouldDehydrateMutation: () => false,
-  },
-};
+const CACHE_STORAGE_KEY = 'query-cache';
+
+export function createPersistOptions(): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: CACHE_STORAGE_KEY }),
+    maxAge: CACHE_MAX_AGE_MS,
+    // Cached responses have the shapes of the app version that stored them.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      // The default drops a query whose last refetch failed, which is the state that precedes an offline start.
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !query.meta?.isTransient,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
+
+export function deletePersistedCache(): Promise<void> {
+  return AsyncStorage.removeItem(CACHE_STORAGE_KEY);
+}

@@ -5,7 +5,7 @@ import { clearSelection } from '@/src/stores/selection-store';
 import { useSessionStore, type SessionEndReason } from '@/src/stores/session-store';
 
 import { queryKeys } from './query-keys';
-import { persistOptions } from './query-persistence';
+import { deletePersistedCache } from './query-persistence';
 import type { Session } from './schema';
 
 export async function startSession(services: Services, queryClient: QueryClient, session: Session): Promise<void> {
@@ -25,5 +25,5 @@ export async function endSession(
   clearSelection();
   queryClient.removeQueries();
   services.crashReporter.setUserId(null);
-  await Promise.all([services.tokenStore.deleteToken(), persistOptions.persister.removeClient()]);
+  await Promise.all([services.tokenStore.deleteToken(), deletePersistedCache()]);
 }

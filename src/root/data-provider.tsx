@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { ApiContext } from '@/src/api/api-context';
 import { createApiClient } from '@/src/api/client';
 import { createQueryClient } from '@/src/api/query-client';
-import { persistOptions } from '@/src/api/query-persistence';
+import { createPersistOptions } from '@/src/api/query-persistence';
 import { endSession } from '@/src/api/session';
 import { showErrorToast } from '@/src/components/show-error-toast';
 import { useServices } from '@/src/services/services-context';
@@ -15,6 +15,7 @@ import { useServices } from '@/src/services/services-context';
 export function DataProvider({ children }: PropsWithChildren) {
   const services = useServices();
   const [queryClient] = useState(() => createQueryClient(showErrorToast));
+  const [persistOptions] = useState(createPersistOptions);
   const [api] = useState(() =>
     createApiClient({
       apiUrl: services.apiUrl,

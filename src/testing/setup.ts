@@ -1,7 +1,36 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { clearSelection } from '@/src/stores/selection-store';
+import { useSessionStore } from '@/src/stores/session-store';
+
+import { FakeEventSource } from './fake-event-source';
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-sse', () => jest.requireActual('./fake-event-source').FakeEventSource);
+jest.mock('expo-haptics');
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  isLoaded: () => true,
+  useFonts: () => [true, null],
+}));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  focusManager.setFocused(true);
+  onlineManager.setOnline(true);
+  FakeEventSource.instances = [];
+  useSessionStore.setState(useSessionStore.getInitialState());
+  clearSelection();
+});

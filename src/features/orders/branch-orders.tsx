@@ -57,7 +57,7 @@ export function BranchOrders({ branch }: { branch: Branch }) {
     <>
       <OrdersHeader branch={branch} todayCount={summary?.todayCount} isCollapsed={isCollapsed} />
       <View style={styles.segments}>
-        <SegmentedControl segments={segments} value={segment} onChange={setSegment} />
+        <SegmentedControl<OrderSegment> segments={segments} value={segment} onChange={setSegment} />
       </View>
       {segment === 'done' ? (
         <DoneOrderList key={listKey} {...listProps} branchId={branch.id} />
