@@ -18,4 +18,4 @@ def truncate_to_milliseconds(instant: datetime) -> datetime:
 
 def format_instant(instant: datetime) -> str:
     """Format as `2027-01-14T20:59:00.000Z`. The fixed width lets clients order instants as strings."""
-    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").removesuffix("+00:00") + "Z"

@@ -16,7 +16,7 @@ MARKETPLACE_API_KEY: str = env.str("MARKETPLACE_API_KEY")
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="tafaddal")
-REQUEST_THREAD_COUNT: int = env.int("REQUEST_THREAD_COUNT", default=6)
+REQUEST_THREAD_COUNT: int = env.int("REQUEST_THREAD_COUNT", default=4)
 
 INSTALLED_APPS = [
     "django.contrib.auth",

@@ -24,4 +24,5 @@ def get_sold_quantities(*, branch_id: UUID, day: date) -> dict[UUID, int]:
 
 
 def has_daily_limit(product_ids: Collection[UUID]) -> bool:
-    return Product.objects.filter(id__in=product_ids, daily_limit__isnull=False).exists()
+    daily_limits = Product.objects.filter(id__in=product_ids).values_list("daily_limit", flat=True)
+    return any(daily_limit is not None for daily_limit in daily_limits)

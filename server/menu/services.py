@@ -2,7 +2,7 @@ from collections.abc import Mapping
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Case, F, When
+from django.db.models import F
 
 from menu.models import DailySales
 from menu.selectors import has_daily_limit
@@ -18,13 +18,14 @@ def add_daily_sales(*, workspace_id: UUID, branch_id: UUID, day: date, quantitie
     if has_daily_limit(product_ids):
         publish_resource_change(workspace_id=workspace_id, resource=Resource.MENU)
 
-    rows = [DailySales(product_id=product_id, branch_id=branch_id, date=day) for product_id in product_ids]
-    DailySales.objects.bulk_create(rows, ignore_conflicts=True)
+    # The upsert changes no existing value: it creates the missing rows and locks all of them.
     # Locking in product order prevents a deadlock between orders that share products.
-    locked_rows = (
-        DailySales.objects.filter(branch_id=branch_id, date=day, product_id__in=product_ids)
-        .order_by("product_id")
-        .select_for_update()
+    rows = DailySales.objects.bulk_create(
+        [DailySales(product_id=product_id, branch_id=branch_id, date=day) for product_id in product_ids],
+        update_conflicts=True,
+        unique_fields=["branch", "date", "product"],
+        update_fields=["date"],
     )
-    increment = Case(*(When(product_id=product_id, then=quantities[product_id]) for product_id in product_ids))
-    DailySales.objects.filter(id__in=locked_rows.values("id")).update(quantity=F("quantity") + increment)
+    for quantity in set(quantities.values()):
+        row_ids = [row.id for row in rows if quantities[row.product_id] == quantity]
+        DailySales.objects.filter(id__in=row_ids).update(quantity=F("quantity") + quantity)

@@ -1,6 +1,8 @@
 import re
 from collections import Counter
 from datetime import datetime
+from functools import reduce
+from operator import or_
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -102,11 +104,8 @@ def _match_scope(scope: BranchScope) -> Q:
 
 
 def _match_scopes(scopes: list[BranchScope]) -> Q:
-    # An empty Q matches every order, so the chain starts from a condition that matches none.
-    condition = Q(id__in=[])
-    for scope in scopes:
-        condition |= _match_scope(scope)
-    return condition
+    # An empty Q would match every order.
+    return reduce(or_, map(_match_scope, scopes)) if scopes else Q(id__in=[])
 
 
 def _read_page(orders: QuerySet[Any, Any], *, sort_field: str, limit: int) -> OrderPage:

@@ -12,6 +12,8 @@ from accounts.models import User
 from common.errors import NotFoundError, PermissionDeniedError
 from workspaces.models import Branch, Membership, MembershipStatus, Role
 
+_ACTIVE_MEMBERSHIPS = Membership.objects.filter(status=MembershipStatus.ACTIVE)
+
 
 class BranchScope(NamedTuple):
     """One branch, or every branch of the workspace when `branch_id` is None."""
@@ -21,7 +23,7 @@ class BranchScope(NamedTuple):
 
 
 def filter_active_memberships(user: User) -> QuerySet[Membership]:
-    return Membership.objects.filter(user_id=user.id, status=MembershipStatus.ACTIVE)
+    return _ACTIVE_MEMBERSHIPS.filter(user_id=user.id)
 
 
 def get_membership(*, user: User, workspace_id: UUID) -> Membership:

@@ -85,6 +85,15 @@ def test_refreshed_token_outlives_first_token(staff_client, clock):
     assert create_token_client(token).get("/me").status_code == 200
 
 
+def test_previous_token_expires_although_session_was_extended(staff_client, clock):
+    clock.shift(timedelta(days=20))
+    staff_client.post("/auth/refresh")
+
+    clock.shift(timedelta(days=11))
+
+    assert staff_client.get("/me").status_code == 401
+
+
 def test_refresh_keeps_previous_token_valid(staff_client):
     staff_client.post("/auth/refresh")
 
