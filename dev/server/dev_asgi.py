@@ -3,15 +3,14 @@
 Those are the order stream and the 413 for an oversized body. Django answers their preflight requests.
 """
 
-from django.conf import settings
-
 from common.asgi import AsgiMessage, Receive, Scope, Send
 from config.asgi import application as production_application
+from dev_settings import CORS_EXPOSE_HEADERS
 
 ALLOW_ORIGIN_HEADER = b"access-control-allow-origin"
 CORS_HEADERS = [
     (ALLOW_ORIGIN_HEADER, b"*"),
-    (b"access-control-expose-headers", ", ".join(settings.CORS_EXPOSE_HEADERS).encode()),
+    (b"access-control-expose-headers", ", ".join(CORS_EXPOSE_HEADERS).encode()),
 ]
 
 

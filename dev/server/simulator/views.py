@@ -24,5 +24,6 @@ def render_pickup_qr(request: HttpRequest, id: UUID) -> HttpResponse:
     order = get_object_or_404(Order, id=id)
     payload = orjson.dumps({"orderId": order.id, "pickupToken": order.pickup_token}).decode()
     response = HttpResponse(content_type="image/png")
-    segno.make_qr(payload).save(response, kind="png", scale=8)
+    # segno's stubs omit binary streams.
+    segno.make_qr(payload).save(response, kind="png", scale=8)  # type: ignore[arg-type]
     return response
