@@ -16,8 +16,6 @@ Receive = Callable[[], Awaitable[AsgiMessage]]
 Send = Callable[[Any], Awaitable[None]]
 AsgiApplication = Callable[[Scope, Receive, Send], Awaitable[None]]
 
-_FRAMING_HEADERS = (b"content-length", b"transfer-encoding")
-
 
 def get_header(scope: Scope, name: bytes) -> str:
     return next((value.decode("latin-1") for key, value in scope["headers"] if key == name), "")
@@ -33,35 +31,8 @@ async def send_error(scope: Scope, send: Send, error: ApiError) -> None:
     await send({"type": "http.response.body", "body": response.content})
 
 
-class BodyLimitMiddleware:
-    """Reads the whole body on the event loop, and answers 413 beyond MAX_REQUEST_BODY_BYTES.
-
-    A slow upload therefore occupies no request thread.
-    """
-
-    def __init__(self, application: AsgiApplication) -> None:
-        self.application = application
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        try:
-            body = await _read_body(scope, receive)
-        except BodyTooLargeError as error:
-            await send_error(scope, send, error)
-            return
-        if body is None:
-            return
-
-        async def receive_body() -> AsgiMessage:
-            return {"type": "http.request", "body": body}
-
-        # WSGI reads only Content-Length bytes, and a chunked request has no such header.
-        headers = [header for header in scope["headers"] if header[0] not in _FRAMING_HEADERS]
-        headers.append((b"content-length", b"%d" % len(body)))
-        await self.application({**scope, "headers": headers}, receive_body, send)
-
-
-async def _read_body(scope: Scope, receive: Receive) -> bytes | None:
-    """Return None if the client disconnects first."""
+async def read_body(scope: Scope, receive: Receive) -> bytes | None:
+    """Return None if the client disconnects first. Raise as soon as the body exceeds MAX_REQUEST_BODY_BYTES."""
     if int(get_header(scope, b"content-length") or 0) > settings.MAX_REQUEST_BODY_BYTES:
         raise BodyTooLargeError
     body = bytearray()

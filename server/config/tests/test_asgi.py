@@ -1,6 +1,8 @@
 import json
 
 from django.conf import settings
+from django.core.files.base import ContentFile
+from django.core.files.storage import default_storage
 
 from accounts.tests.factories import PASSWORD, UserFactory
 from testing.clients import get_outcome
@@ -30,3 +32,10 @@ def test_chunked_body_reaches_view(servers):
     response = servers[0].request("POST", "/auth/login", content=iter([body[:9], body[9:]]), headers=JSON_HEADERS)
 
     assert response.status_code == 200
+
+
+def test_streamed_response_arrives_whole(servers):
+    content = bytes(range(256)) * 4096
+    name = default_storage.save("banner.jpg", ContentFile(content))
+
+    assert servers[0].request("GET", f"/media/{name}").content == content
