@@ -12,8 +12,8 @@ const FORBIDDEN_SOURCE_PATTERN = /^\/(dev|e2e|scripts|src\/testing)\//;
 
 function exportBundles(): void {
   const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  // The Hermes compiler has no build for Linux on Arm, and bytecode adds nothing to this check.
-  const options = ['--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY];
+  // Neither bytecode nor minification affects the module list, and the Hermes compiler has no Linux Arm build.
+  const options = ['--source-maps', '--no-bytecode', '--no-minify', '--output-dir', OUTPUT_DIRECTORY];
   execFileSync('expo', ['export', ...platformOptions, ...options], {
     cwd: ROOT_DIRECTORY,
     env: { API_URL: 'https://api.example.com', ...process.env },

@@ -5,11 +5,6 @@ from decimal import Decimal
 from random import Random
 from typing import Any, Literal
 
-from demo.catalog import create_menu
-from demo.order_planner import FIRST_BRANCH_ORDERS, OrderPlanner
-from demo.order_writer import create_orders
-from demo.restaurant import ALWAYS_OPEN, create_branches, create_workspace
-from demo.team import ACCOUNTS_BY_ROLE, LOGINS
 from django.contrib.auth.hashers import make_password
 from django.db import transaction
 from django.utils import timezone
@@ -17,6 +12,11 @@ from django.utils import timezone
 from accounts.models import User
 from accounts.services import create_session
 from accounts.tokens import issue_token
+from demo.catalog import create_menu
+from demo.order_planner import FIRST_BRANCH_ORDERS, OrderPlanner
+from demo.order_writer import create_orders
+from demo.restaurant import ALWAYS_OPEN, create_branches, create_workspace
+from demo.team import ACCOUNTS_BY_ROLE, LOGINS
 from menu.models import Category, Product
 from workspaces.models import Branch, Membership, MembershipStatus, Role, Workspace, WorkspaceStatus
 

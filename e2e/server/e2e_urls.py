@@ -1,12 +1,12 @@
 import json
 from uuid import UUID
 
-import dev_urls
 from django.http import HttpRequest, HttpResponse, JsonResponse
 from django.urls import path
 from django.views.decorators.http import require_POST
-from e2e_restaurants import create_account, create_restaurant
 
+import dev_urls
+from e2e_restaurants import create_account, create_restaurant
 from orders.models import Order
 
 
