@@ -21,6 +21,8 @@ const importZones = [
   ...LAYERS.slice(1).map((target, index) => ({
     target,
     from: LAYERS.slice(0, index + 1).flat(),
+    // The generated API types contain no code, so every layer may use them.
+    except: ['schema.ts'],
     message: 'Imports point from app to features to api and components to stores, services and i18n to lib and theme.',
   })),
   ...featureNames.map((name) => ({
