@@ -1,9 +1,13 @@
 /** Keys that belong to one workspace start with `workspaceData`, so that they can be removed together. */
 export const queryKeys = {
   me: ['me'],
+  myInvites: ['invites'],
   workspaces: ['workspaces'],
   workspaceData: (workspaceId: string) => ['workspace', workspaceId],
   branches: (workspaceId: string) => ['workspace', workspaceId, 'branches'],
+  members: (workspaceId: string) => ['workspace', workspaceId, 'team', 'members'],
+  invites: (workspaceId: string) => ['workspace', workspaceId, 'team', 'invites'],
+  setup: (workspaceId: string) => ['workspace', workspaceId, 'setup'],
   orders: ['orders'],
   openOrders: ['orders', 'open'],
   doneOrderLists: ['orders', 'done'],

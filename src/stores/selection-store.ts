@@ -16,6 +16,10 @@ export const useSelectionStore = create<SelectionState>()(
   }),
 );
 
+export function selectWorkspace(workspaceId: string): void {
+  useSelectionStore.setState({ workspaceId, branchId: null });
+}
+
 export function selectBranch(branchId: string): void {
   useSelectionStore.setState({ branchId });
 }
