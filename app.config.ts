@@ -71,6 +71,15 @@ export default function createConfig(): ExpoConfig {
           recordAudioAndroid: false,
         },
       ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: englishLocale.ios.NSPhotoLibraryUsageDescription,
+          // A value of false would also block the camera for the QR scanner.
+          cameraPermission: englishLocale.ios.NSCameraUsageDescription,
+          microphonePermission: false,
+        },
+      ],
       // React Native Firebase requires dynamic frameworks.
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
       ...getFirebasePlugins(),

@@ -1,6 +1,7 @@
 import type { Services } from '@/src/services/types';
 
 import { crashReporter } from './crash-reporter';
+import { imagePicker } from './image-picker';
 import { layoutDirection } from './layout-direction';
 import { createNetworkMonitor } from './network-monitor';
 import { createPushService } from './push-service';
@@ -20,6 +21,7 @@ export function createPreviewServices(): Services {
     networkMonitor: createNetworkMonitor(apiUrl),
     layoutDirection,
     qrScanner,
+    imagePicker,
     systemUi,
     push: createPushService(),
   };

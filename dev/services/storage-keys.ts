@@ -5,4 +5,6 @@ export const STORAGE_KEYS = {
   direction: 'dev.direction',
   /** A `PermissionStatus`, or `unavailable` for a permitted camera that fails to start. */
   cameraState: 'dev.cameraState',
+  /** `denied` refuses the photo library. */
+  photoAccess: 'dev.photoAccess',
 } as const;

@@ -14,9 +14,10 @@ async function simulateBackground(): Promise<void> {
 }
 
 export const systemUi: SystemUi = {
-  /** Behaves as a user who leaves the app, allows the camera in the system settings and returns. */
+  /** Behaves as a user who leaves the app, allows the camera and photos in the system settings and returns. */
   openSettings() {
     localStorage.setItem(STORAGE_KEYS.cameraState, 'granted');
+    localStorage.removeItem(STORAGE_KEYS.photoAccess);
     return simulateBackground();
   },
   /** A browser window has no orientation to lock. */

@@ -13,6 +13,8 @@ const ICON_SIZE_RATIO = 0.42;
 interface RemoteImageProps {
   uri: string | null;
   size: number;
+  /** Makes the image a rectangle whose height is `size`. */
+  width?: number;
   radius?: number;
   /** Shown when `uri` is null or fails to load. */
   fallbackIcon?: IconName;
@@ -25,6 +27,7 @@ interface RemoteImageProps {
 export function RemoteImage({
   uri,
   size,
+  width = size,
   radius = radii.control,
   fallbackIcon = 'image-outline',
   fallback = <Icon name={fallbackIcon} size={Math.round(size * ICON_SIZE_RATIO)} color={colors.brandText} />,
@@ -33,7 +36,7 @@ export function RemoteImage({
   // A boolean would outlive its `uri` in a recycled list row.
   const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size, borderRadius: radius, backgroundColor }]}>
+    <View aria-hidden style={[styles.frame, { width, height: size, borderRadius: radius, backgroundColor }]}>
       {uri && uri !== failedUri ? (
         <Image
           source={{ uri }}

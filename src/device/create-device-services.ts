@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { Services } from '@/src/services/types';
 
 import { createCrashReporter } from './crash-reporter';
+import { imagePicker } from './image-picker';
 import { layoutDirection } from './layout-direction';
 import { createNetworkMonitor } from './network-monitor';
 import { qrScanner } from './qr-scanner';
@@ -19,6 +20,7 @@ export function createDeviceServices(): Services {
     networkMonitor: createNetworkMonitor(apiUrl),
     layoutDirection,
     qrScanner,
+    imagePicker,
     systemUi,
     push: null,
   };

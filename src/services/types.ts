@@ -49,6 +49,13 @@ export interface QrScanner {
   View: ComponentType<QrScannerViewProps>;
 }
 
+export type ImagePickResult = { status: 'picked'; file: Blob } | { status: 'cancelled' } | { status: 'denied' };
+
+export interface ImagePicker {
+  /** Opens the photo library. `file` is a JPEG within the upload limits. Rejects when the photo cannot be read. */
+  pickImage(): Promise<ImagePickResult>;
+}
+
 export interface SystemUi {
   openSettings(): Promise<void>;
   /** Locks phones to portrait and tablets to landscape. */
@@ -76,6 +83,7 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   layoutDirection: LayoutDirection;
   qrScanner: QrScanner;
+  imagePicker: ImagePicker;
   systemUi: SystemUi;
   /** Null while no push provider is configured. */
   push: PushService | null;

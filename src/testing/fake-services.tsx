@@ -1,6 +1,12 @@
 import { View } from 'react-native';
 
-import type { PermissionStatus, PushMessage, QrScannerViewProps, Services } from '@/src/services/types';
+import type {
+  ImagePickResult,
+  PermissionStatus,
+  PushMessage,
+  QrScannerViewProps,
+  Services,
+} from '@/src/services/types';
 
 export const FAKE_API_URL = 'http://127.0.0.1';
 
@@ -61,6 +67,11 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
         return Promise.resolve(state.cameraPermission);
       },
       View: FakeCameraView,
+    },
+    imagePicker: {
+      pickImage: jest.fn((): Promise<ImagePickResult> =>
+        Promise.resolve({ status: 'picked', file: new Blob(['jpeg'], { type: 'image/jpeg' }) }),
+      ),
     },
     systemUi: { openSettings: jest.fn(() => Promise.resolve()), lockOrientation: () => Promise.resolve() },
     push: {
