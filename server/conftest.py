@@ -1,4 +1,5 @@
 import shutil
+from uuid import uuid4
 
 import pytest
 from django.conf import settings as django_settings
@@ -14,6 +15,11 @@ from workspaces.tests.factories import BranchFactory, MembershipFactory
 @pytest.fixture(autouse=True)
 def _enable_database(db):
     """Nearly every test goes through HTTP to PostgreSQL."""
+
+
+@pytest.fixture(autouse=True)
+def _isolate_rate_limits(settings):
+    settings.RATE_LIMIT_KEY_PREFIX += f":{uuid4().hex}"
 
 
 @pytest.fixture(scope="session", autouse=True)

@@ -3,6 +3,33 @@ info:
   title: Tafaddal Partner API
   version: 1.0.0
 paths:
+  /auth/forgot:
+    post:
+      operationId: forgotPassword
+      description: Mail a reset link. The response is the same for an unknown address.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ForgotPasswordRequest'
+        required: true
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /auth/login:
     post:
       operationId: login
@@ -86,6 +113,117 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /auth/register:
+    post:
+      operationId: register
+      description: Create an unverified account in the language of Accept-Language.
+        A taken address is 400 `fields.email`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegistrationRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/reset:
+    post:
+      operationId: resetPassword
+      description: Set the password and revoke every session. An unknown, used or
+        expired code is 400 `invalid_code`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/verify/confirm:
+    post:
+      operationId: confirmVerification
+      description: An unknown, used or expired code is 400 `invalid_code`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /auth/verify/resend:
+    post:
+      operationId: resendVerification
+      description: Mail another link, unless the account is verified. 429 `too_many_requests`
+        before `verificationResendAt`.
+      tags:
+      - auth
+      security:
+      - sessionToken: []
+      responses:
+        '202':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /branches/{id}:
     get:
       operationId: getBranch
@@ -107,6 +245,69 @@ paths:
               schema:
                 $ref: '#/components/schemas/Branch'
           description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /device-tokens:
+    post:
+      operationId: registerDeviceToken
+      description: Bind a push token to this session. Repeating the request returns
+        the same id.
+      tags:
+      - device-tokens
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeviceTokenRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceToken'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /device-tokens/{id}:
+    delete:
+      operationId: deleteDeviceToken
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - device-tokens
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused; `code` gives the reason.
           content:
@@ -291,6 +492,40 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /media:
+    post:
+      operationId: uploadImage
+      description: Store a JPEG. 400 `invalid_image` or `too_many_pixels`; 413 from
+        2,000,000 bytes.
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Upload'
           description: ''
         4XX:
           description: The request was refused; `code` gives the reason.
@@ -777,6 +1012,39 @@ components:
       - breaks
       - close
       - open
+    DevicePlatform:
+      enum:
+      - ios
+      - android
+      type: string
+    DeviceToken:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        token:
+          type: string
+          maxLength: 512
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+      required:
+      - id
+      - platform
+      - token
+    DeviceTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 512
+        platform:
+          $ref: '#/components/schemas/DevicePlatform'
+      required:
+      - platform
+      - token
     ErrorBody:
       type: object
       description: Decide by `code`. `message` is for display, in the language of
@@ -799,12 +1067,25 @@ components:
         lockedUntil:
           type: string
           format: date-time
+        retryAt:
+          type: string
+          format: date-time
         productId:
           type: string
           format: uuid
       required:
       - code
       - message
+    ForgotPasswordRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     HoursBreak:
       type: object
       properties:
@@ -867,6 +1148,14 @@ components:
       required:
       - email
       - password
+    MailCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
     MarketplaceOrder:
       type: object
       properties:
@@ -1223,6 +1512,19 @@ components:
       required:
       - doneTodayCount
       - todayCount
+    PasswordResetRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+        password:
+          type: string
+          minLength: 8
+          maxLength: 128
+      required:
+      - code
+      - password
     PaymentStatus:
       enum:
       - paid
@@ -1239,6 +1541,26 @@ components:
           type: string
           minLength: 1
           maxLength: 200
+    RegistrationRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 8
+          maxLength: 128
+      required:
+      - displayName
+      - email
+      - password
     Role:
       enum:
       - owner
@@ -1262,6 +1584,24 @@ components:
           type: string
       required:
       - token
+    Upload:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+          readOnly: true
+      required:
+      - url
+    UploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          writeOnly: true
+      required:
+      - file
     User:
       type: object
       properties:
@@ -1283,6 +1623,11 @@ components:
           $ref: '#/components/schemas/Locale'
         emailVerified:
           type: boolean
+        verificationResendAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
       required:
       - displayName
       - email
@@ -1290,6 +1635,7 @@ components:
       - id
       - locale
       - photoUrl
+      - verificationResendAt
     UserUpdateRequest:
       type: object
       properties:
@@ -1297,6 +1643,11 @@ components:
           type: string
           minLength: 1
           maxLength: 80
+        photoUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
         locale:
           $ref: '#/components/schemas/Locale'
     WeeklyHours:
@@ -1400,6 +1751,7 @@ components:
           - branches
           - menu
           - team
+          - invites
         workspaceId:
           type: string
           format: uuid

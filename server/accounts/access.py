@@ -17,6 +17,10 @@ def get_active_session(session_id: UUID) -> Session:
     return session
 
 
+def lock_user(user_id: UUID) -> User:
+    return User.objects.select_for_update(no_key=True).get(id=user_id)
+
+
 def require_verified_email(user: User) -> None:
     if not user.email_verified:
         raise EmailNotVerifiedError

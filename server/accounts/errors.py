@@ -12,3 +12,9 @@ class EmailNotVerifiedError(ApiError):
     status_code = 403
     code = "email_not_verified"
     message = Message(en="Verify your e-mail address to continue.", ar="أكّد بريدك الإلكتروني للمتابعة.")
+
+
+class InvalidCodeError(ApiError):
+    status_code = 400
+    code = "invalid_code"
+    message = Message(en="This link has expired or was already used.", ar="انتهت صلاحية هذا الرابط أو سبق استخدامه.")

@@ -1,8 +1,13 @@
 """Errors that the API reports. Each package declares its own in its `errors` module."""
 
+import math
+from datetime import datetime
 from typing import Any
 
+from django.utils import timezone
+
 from common.i18n import Message
+from common.time import format_instant
 
 
 class ApiError(Exception):
@@ -53,6 +58,16 @@ class BodyTooLargeError(ApiError):
     status_code = 413
     code = "body_too_large"
     message = Message(en="The request is too large.", ar="حجم البيانات المرسلة كبير جدًا.")
+
+
+class TooManyRequestsError(ApiError):
+    status_code = 429
+    code = "too_many_requests"
+    message = Message(en="Too many attempts. Try again later.", ar="محاولات كثيرة. حاول مرة أخرى لاحقًا.")
+
+    def __init__(self, *, retry_at: datetime) -> None:
+        super().__init__(retryAt=format_instant(retry_at))
+        self.retry_after_seconds = max(1, math.ceil((retry_at - timezone.now()).total_seconds()))
 
 
 class ServerError(ApiError):

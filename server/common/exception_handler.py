@@ -45,6 +45,8 @@ def build_error_response(error: errors.ApiError) -> HttpResponse:
     response = _build_response(error.build_body(), error.status_code)
     if isinstance(error, errors.NotAuthenticatedError):
         response["WWW-Authenticate"] = "Bearer"
+    if isinstance(error, errors.TooManyRequestsError):
+        response["Retry-After"] = error.retry_after_seconds
     return response
 
 

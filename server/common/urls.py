@@ -1,5 +1,8 @@
 from django.urls import path
 
-from common import views
+from common import pages, views
 
-urlpatterns = [path("health", views.HealthView.as_view())]
+urlpatterns = [
+    path("health", views.HealthView.as_view()),
+    path("assets/<name>", pages.serve_asset),
+]

@@ -30,6 +30,7 @@ class ErrorBodySerializer(Serializer):
             "order": OrderSerializer(required=False),
             "attemptsRemaining": serializers.IntegerField(required=False),
             "lockedUntil": InstantField(required=False),
+            "retryAt": InstantField(required=False),
             "productId": serializers.UUIDField(required=False),
         }
 

@@ -24,11 +24,15 @@ INSTALLED_APPS = [
     "django.contrib.postgres",
     "rest_framework",
     "drf_spectacular",
+    "common",
+    "mail",
     "uploads",
     "accounts",
     "workspaces",
+    "team",
     "menu",
     "orders",
+    "closure",
     "marketplace",
 ]
 
@@ -41,6 +45,7 @@ MIDDLEWARE = [
     "django.middleware.locale.LocaleMiddleware",
     "django.middleware.common.CommonMiddleware",
 ]
+TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 # A 2,000,000-byte upload plus its multipart framing.
 MAX_REQUEST_BODY_BYTES = 2_100_000
 
@@ -71,7 +76,21 @@ PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
 SESSION_LIFETIME = timedelta(days=30)
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": SESSION_LIFETIME}
 
+RATE_LIMIT_KEY_PREFIX = f"{REDIS_KEY_PREFIX}:rate-limits"
+# The maximum count and its window. A per-IP limit must fit a restaurant's whole staff on one Wi-Fi.
+RATE_LIMITS = {
+    "registration_per_ip": (60, timedelta(hours=1)),
+    "failed_sign_in": (10, timedelta(minutes=15)),
+    "reset_mail_per_ip": (60, timedelta(hours=1)),
+    "reset_mail": (5, timedelta(hours=1)),
+    "upload": (300, timedelta(hours=1)),
+}
+
+# Mail
+
 globals().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 15
+DEFAULT_FROM_EMAIL: str = env.str("EMAIL_FROM", default=f"Tafaddal Partner <no-reply@{urlsplit(PUBLIC_URL).hostname}>")
 
 # Language and time
 
@@ -106,6 +125,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "BranchOpenState": "workspaces.hours.BranchOpenState",
+        "DevicePlatform": "accounts.models.DevicePlatform",
         "Locale": "accounts.models.Locale",
         "OrderStatus": "orders.models.OrderStatus",
         "PaymentStatus": "orders.models.PaymentStatus",
@@ -135,9 +155,12 @@ CHANNEL_LAYERS = {
 }
 
 CELERY_BROKER_URL = REDIS_URL
-CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:"}
+CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:", "socket_connect_timeout": 2}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
+    "send-due-mail": {"task": "mail.tasks.send_due_mail", "schedule": timedelta(seconds=30)},
+    "clear-old-mail": {"task": "mail.tasks.clear_old_mail", "schedule": timedelta(hours=1)},
+    "clear-expired-codes": {"task": "accounts.tasks.clear_expired_codes", "schedule": timedelta(hours=1)},
     "clear-expired-sessions": {"task": "accounts.tasks.clear_expired_sessions", "schedule": timedelta(hours=1)},
 }
 

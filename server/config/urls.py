@@ -5,6 +5,9 @@ from common import exception_handler
 urlpatterns = [
     path("", include("orders.urls")),
     path("", include("marketplace.urls")),
+    # Before the packages whose routes it extends with DELETE.
+    path("", include("closure.urls")),
+    path("", include("team.urls")),
     path("", include("workspaces.urls")),
     path("", include("accounts.urls")),
     path("", include("uploads.urls")),

@@ -16,6 +16,7 @@ class Call:
     id: Any = None
     data: Any = None
     headers: dict[str, str] = field(default_factory=dict)
+    format: str = "json"
 
 
 @dataclass(frozen=True)

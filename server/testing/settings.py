@@ -24,5 +24,8 @@ from config.settings import DATABASES  # noqa: E402
 
 DATABASES["default"]["TEST"] = {"NAME": f"test_tafaddal_{RUN_ID}"}
 
+# No worker runs: a test calls the task that it needs.
+CELERY_BROKER_URL = "memory://"
+
 STREAM_PING_SECONDS = float(os.environ.get("TAFADDAL_TEST_PING_SECONDS", "15"))
 STREAM_LIFETIME_SECONDS = float(os.environ.get("TAFADDAL_TEST_LIFETIME_SECONDS", "300"))

@@ -11,6 +11,7 @@ from django.urls import URLResolver, get_resolver
 from rest_framework.test import APIClient
 
 from accounts.tests.factories import UserFactory
+from common.pages import PageView
 from testing.clients import create_marketplace_client, create_user_client
 from testing.permissions import ACTORS
 from testing.schema import assert_matches_operation
@@ -21,8 +22,7 @@ ROWS = [
     for path in sorted(settings.BASE_DIR.glob("*/tests/permissions.py"))
     for row in import_module(f"{path.parts[-3]}.tests.permissions").ROWS
 ]
-# Public files and pages, which are not API operations.
-PUBLIC_DJANGO_ROUTES = {"/media/{name}"}
+PUBLIC_FILE_ROUTES = {"/media/{name}", "/assets/{name}"}
 
 
 def create_member(branch, **fields):
@@ -51,11 +51,12 @@ def create_actor_client(actor, branch):
 
 
 def list_routes(patterns, prefix="/"):
+    """Files and pages are left out: they ignore tokens, so every actor is the same to them."""
     for pattern in patterns:
         route = prefix + re.sub(r"<(?:\w+:)?(\w+)>", r"{\1}", str(pattern.pattern))
         if isinstance(pattern, URLResolver):
             yield from list_routes(pattern.url_patterns, route)
-        elif route not in PUBLIC_DJANGO_ROUTES:
+        elif route not in PUBLIC_FILE_ROUTES and not issubclass(pattern.callback.view_class, PageView):
             yield route, pattern.callback.view_class
 
 
@@ -77,7 +78,9 @@ def test_actor_gets_expected_status(row, actor, branch):
     call = row.prepare_call(branch)
 
     with CaptureQueriesContext(connection) as queries:
-        response = getattr(client, row.method.lower())(row.route.format(id=call.id), call.data, headers=call.headers)
+        response = getattr(client, row.method.lower())(
+            row.route.format(id=call.id), call.data, format=call.format, headers=call.headers
+        )
 
     assert response.status_code == row.expected_statuses[actor]
     assert_matches_operation(response, method=row.method, route=row.route)
