@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { sendRequest } from '../fixtures/api-requests';
 import { createAccount, revokeSession } from '../fixtures/restaurant';
 import { describeInEachLanguage, test } from '../fixtures/screenshot-test';
 import { VIEWPORTS } from '../harness/viewports';
-import { signIn } from '../steps/auth';
+import { createEmailAddress, signIn, submitRegistration } from '../steps/auth';
 
 describeInEachLanguage(() => {
   test('welcome', async ({ app, capture }) => {
@@ -44,9 +45,29 @@ describeInEachLanguage(() => {
     await capture('auth-session-expired');
   });
 
-  test('no workspace', async ({ app, capture }) => {
-    await app.open({ account: await createAccount() });
-    await expect(app.getText(app.t('auth.noWorkspace.title'))).toBeVisible();
-    await capture('auth-no-workspace');
+  test('too many attempts', async ({ app, capture }) => {
+    const email = createEmailAddress();
+    const body = { email, password: 'wrong-password' };
+    await expect
+      .poll(async () => (await sendRequest('POST', '/auth/login', { body })).status, { intervals: [0] })
+      .toBe(429);
+    await app.open({ path: '/sign-in' });
+    await signIn(app, email, body.password);
+    await expect(app.getText(app.t('auth.tooManyAttempts.title'))).toBeVisible();
+    await capture('auth-sign-in-too-many-attempts');
+  });
+
+  test('register', async ({ app, capture }) => {
+    await app.open({ path: '/register' });
+    await expect(app.getText(app.t('auth.register.title'))).toBeVisible();
+    await capture('auth-register');
+
+    await app.getButton(app.t('auth.register.submit')).click();
+    await capture('auth-register-field-errors');
+
+    const refusal = app.page.waitForResponse('**/auth/register');
+    await submitRegistration(app, (await createAccount()).email);
+    await refusal;
+    await capture('auth-register-address-taken');
   });
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,12 +17,15 @@ const KEYBOARD_MARGIN = 150;
 
 interface AuthScreenProps {
   title?: string;
+  /** Shown below `title`. */
+  detail?: string;
   hasBackButton?: boolean;
   action?: ReactNode;
+  refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 }
 
-export function AuthScreen({ title, hasBackButton, action, children }: AuthScreenProps) {
+export function AuthScreen({ title, detail, hasBackButton, action, refreshControl, children }: AuthScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
@@ -30,6 +33,7 @@ export function AuthScreen({ title, hasBackButton, action, children }: AuthScree
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_MARGIN}
         keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
         contentContainerStyle={styles.scrollContent}
       >
         <View style={[styles.column, { paddingBottom: spacing.xl + insets.bottom }]}>
@@ -41,9 +45,12 @@ export function AuthScreen({ title, hasBackButton, action, children }: AuthScree
             {action}
           </View>
           {!!title && (
-            <Text variant="screenTitle" role="heading">
-              {title}
-            </Text>
+            <View style={styles.heading}>
+              <Text variant="screenTitle" role="heading">
+                {title}
+              </Text>
+              {!!detail && <Text color={colors.secondary}>{detail}</Text>}
+            </View>
           )}
           {children}
         </View>
@@ -72,4 +79,5 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   wordmark: { flex: 1 },
+  heading: { gap: spacing.xs },
 });

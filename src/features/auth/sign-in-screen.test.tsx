@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildOrder, buildToken } from '@/src/testing/factories';
+import { buildOrder, buildToken, buildUser, getInstantInMinutes } from '@/src/testing/factories';
 import { buildErrorResponse, neverRespond } from '@/src/testing/fake-api';
 import { installFakeRestaurant } from '@/src/testing/fake-restaurant';
 import { advanceTime, renderApp } from '@/src/testing/render-app';
@@ -41,6 +41,37 @@ test('wrong credentials show an inline error and keep the address', async () => 
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Wrong e-mail or password/);
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('noora@example.com');
+});
+
+test('an unverified account goes to Verify', async () => {
+  installSignInApi({ user: buildUser({ emailVerified: false }) });
+  await renderApp({ token: null, path: '/sign-in' });
+  await fillCredentials();
+
+  await pressButton('Sign in');
+
+  expect(screen.getByText('Verify your e-mail')).toBeOnTheScreen();
+});
+
+test('too many attempts say how long to wait', async () => {
+  installSignInApi().setRoute('POST /auth/login', () =>
+    buildErrorResponse(429, { code: 'too_many_requests', retryAt: getInstantInMinutes(15) }),
+  );
+  await renderApp({ token: null, path: '/sign-in' });
+  await fillCredentials();
+
+  await pressButton('Sign in');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Too many attempts.*15 min/);
+});
+
+test('Sign in links to Register', async () => {
+  installSignInApi();
+  await renderApp({ token: null, path: '/sign-in' });
+
+  await pressButton('Register');
+
+  expect(screen.getByText('Create your account')).toBeOnTheScreen();
 });
 
 test('a malformed address is refused before any request', async () => {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AuthScreen } from '@/src/components/auth-screen';
 import { Button } from '@/src/components/button';
@@ -11,6 +11,10 @@ import { LanguageButton } from '@/src/components/language-button';
 import { Text } from '@/src/components/text';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/spacing';
+
+/** Below this height the full-size illustration would push the buttons off the screen. */
+const COMPACT_WINDOW_HEIGHT = 800;
+const COMPACT_HERO_WIDTH = 170;
 
 function Benefit({ icon, text }: { icon: IconName; text: string }) {
   return (
@@ -25,10 +29,11 @@ function Benefit({ icon, text }: { icon: IconName; text: string }) {
 
 export function WelcomeScreen() {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <AuthScreen action={<LanguageButton />}>
       <View style={styles.hero}>
-        <Illustration name="welcome" />
+        <Illustration name="welcome" width={isCompact ? COMPACT_HERO_WIDTH : undefined} />
       </View>
       <View style={styles.group}>
         <Text variant="screenTitle" role="heading">
@@ -38,7 +43,10 @@ export function WelcomeScreen() {
         <Benefit icon="flash-outline" text={t('auth.welcome.liveOrders')} />
         <Benefit icon="qr-code-outline" text={t('auth.welcome.verifiedPickup')} />
       </View>
-      <Button label={t('auth.signIn')} onPress={() => router.push('/sign-in')} />
+      <View style={styles.group}>
+        <Button label={t('auth.signIn')} onPress={() => router.push('/sign-in')} />
+        <Button variant="outline" label={t('auth.register.action')} onPress={() => router.push('/register')} />
+      </View>
     </AuthScreen>
   );
 }

@@ -1,0 +1,44 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+export const PASSWORD_MIN_LENGTH = 8;
+const PASSWORD_MAX_LENGTH = 128;
+const NAME_MAX_LENGTH = 80;
+
+function createEmailSchema(t: TFunction) {
+  return z
+    .string()
+    .trim()
+    .pipe(z.email(t('auth.emailInvalid')));
+}
+
+function createNewPasswordSchema(t: TFunction) {
+  return z
+    .string()
+    .min(PASSWORD_MIN_LENGTH, t('auth.passwordTooShort', { min: PASSWORD_MIN_LENGTH }))
+    .max(PASSWORD_MAX_LENGTH, t('auth.passwordTooLong', { max: PASSWORD_MAX_LENGTH }));
+}
+
+export function createSignInSchema(t: TFunction) {
+  return z.object({ email: createEmailSchema(t), password: z.string().min(1, t('auth.passwordRequired')) });
+}
+
+export function createRegisterSchema(t: TFunction) {
+  return z.object({
+    displayName: z
+      .string()
+      .trim()
+      .min(1, t('auth.nameRequired'))
+      .max(NAME_MAX_LENGTH, t('auth.nameTooLong', { max: NAME_MAX_LENGTH })),
+    email: createEmailSchema(t),
+    password: createNewPasswordSchema(t),
+  });
+}
+
+export function createForgotPasswordSchema(t: TFunction) {
+  return z.object({ email: createEmailSchema(t) });
+}
+
+export function createResetPasswordSchema(t: TFunction) {
+  return z.object({ password: createNewPasswordSchema(t) });
+}
