@@ -341,6 +341,162 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /invites:
+    get:
+      operationId: listReceivedInvites
+      description: List the pending invites to the caller's address, oldest first.
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/ReceivedInvite'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invites/{id}:
+    delete:
+      operationId: revokeInvite
+      description: Revoke the invite to the caller's branches. It stays pending for
+        any other branch.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invites/{id}/accept:
+    post:
+      operationId: acceptInvite
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invites/{id}/decline:
+    post:
+      operationId: declineInvite
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /invites/{id}/resend:
+    post:
+      operationId: resendInvite
+      description: Send the mail again. Before `resendAt` it is 429.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /marketplace/orders:
     post:
       operationId: placeMarketplaceOrder
@@ -449,6 +605,85 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /marketplace/workspaces:
+    get:
+      operationId: listMarketplaceWorkspaces
+      description: List the workspaces that are not closed, oldest first.
+      parameters:
+      - in: query
+        name: status
+        schema:
+          enum:
+          - pending_review
+          - active
+          - suspended
+          type: string
+          minLength: 1
+      tags:
+      - marketplace
+      security:
+      - marketplaceKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MarketplaceWorkspace'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /marketplace/workspaces/{id}/status:
+    put:
+      operationId: setMarketplaceWorkspaceStatus
+      description: Approve or suspend a workspace. On a change, its owner gets a mail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - marketplace
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkspaceStatusUpdateRequest'
+        required: true
+      security:
+      - marketplaceKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketplaceWorkspace'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /me:
     get:
       operationId: getMe
@@ -505,6 +740,29 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteMe
+      description: Leave every workspace and anonymize the account. An owner gets
+        409 `owns_workspace`.
+      tags:
+      - me
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /media:
     post:
       operationId: uploadImage
@@ -527,6 +785,108 @@ paths:
               schema:
                 $ref: '#/components/schemas/Upload'
           description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /memberships/{id}:
+    get:
+      operationId: getMembership
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateMembership
+      description: '`branchIds` replaces the assignments at the caller''s branches.
+        Assignments elsewhere are kept.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MembershipUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: removeMembership
+      description: Remove a member from the caller's branches, or leave. The owner
+        cannot be removed.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - memberships
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused; `code` gives the reason.
           content:
@@ -821,6 +1181,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createWorkspace
+      description: Create a workspace in `pending_review`. A caller who owns one gets
+        409 `already_owner`.
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWorkspaceRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workspaces/{id}:
     get:
       operationId: getWorkspace
@@ -842,6 +1235,74 @@ paths:
               schema:
                 $ref: '#/components/schemas/Workspace'
           description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateWorkspace
+      description: Edit the restaurant's profile. Owner only.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WorkspaceUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: closeWorkspace
+      description: Close the workspace permanently. While orders are open it is 409
+        `has_open_orders`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was refused; `code` gives the reason.
           content:
@@ -877,6 +1338,230 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createBranch
+      description: Add a branch. Owner only.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewBranchRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/invites:
+    get:
+      operationId: listWorkspaceInvites
+      description: List the pending invites to the caller's branches, oldest first.
+        Staff get 403.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createInvite
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewInviteRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/memberships:
+    get:
+      operationId: listMemberships
+      description: List the owner and the active members who share a branch with the
+        caller, oldest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/setup:
+    get:
+      operationId: getWorkspaceSetup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorkspaceSetup'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/transfer:
+    post:
+      operationId: transferWorkspace
+      description: Make a manager the owner. The caller becomes a manager of every
+        branch.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OwnershipTransferRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Workspace'
           description: ''
         4XX:
           description: The request was refused; `code` gives the reason.
@@ -1012,6 +1697,27 @@ components:
       - breaks
       - close
       - open
+    DayHoursRequest:
+      type: object
+      description: A `close` at or before `open` falls on the next day. Breaks lie
+        within the hours and do not overlap.
+      properties:
+        open:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        close:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        breaks:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursBreakRequest'
+          maxItems: 4
+      required:
+      - close
+      - open
     DevicePlatform:
       enum:
       - ios
@@ -1098,6 +1804,20 @@ components:
       required:
       - end
       - start
+    HoursBreakRequest:
+      type: object
+      properties:
+        start:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+      required:
+      - end
+      - start
     HoursOverride:
       type: object
       description: Replaces the weekly hours from `startDate` to `endDate` inclusive.
@@ -1117,6 +1837,100 @@ components:
       - endDate
       - hours
       - startDate
+    HoursOverrideRequest:
+      type: object
+      description: Replaces the weekly hours from `startDate` to `endDate` inclusive.
+        Null `hours` closes those days.
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        hours:
+          oneOf:
+          - $ref: '#/components/schemas/DayHoursRequest'
+          - type: 'null'
+      required:
+      - endDate
+      - hours
+      - startDate
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/Role'
+        branchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Only the branches that the caller may access. Empty for the
+            owner, who has all.
+        canEdit:
+          type: boolean
+          description: Whether the caller may change or remove it.
+        createdAt:
+          type: string
+          format: date-time
+        email:
+          type: string
+          format: email
+        resendAt:
+          type: string
+          format: date-time
+          description: The earliest time of the next mail.
+      required:
+      - branchIds
+      - canEdit
+      - createdAt
+      - email
+      - id
+      - resendAt
+      - role
+      - workspaceId
+    InviteBranch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+      required:
+      - id
+      - nameAr
+      - nameEn
+    InviteWorkspace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        logoUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+      required:
+      - id
+      - logoUrl
+      - nameAr
+      - nameEn
     Locale:
       enum:
       - en
@@ -1240,6 +2054,197 @@ components:
       - updatedAt
       - verifiedBy
       - workspaceId
+    MarketplaceWorkspace:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        logoUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        bannerUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        phone:
+          type: string
+        status:
+          $ref: '#/components/schemas/WorkspaceStatus'
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        ownerEmail:
+          type: string
+          format: email
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - bannerUrl
+      - createdAt
+      - id
+      - logoUrl
+      - nameAr
+      - nameEn
+      - ownerEmail
+      - ownerId
+      - ownerName
+      - phone
+      - status
+    Membership:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/Role'
+        branchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Only the branches that the caller may access. Empty for the
+            owner, who has all.
+        canEdit:
+          type: boolean
+          description: Whether the caller may change or remove it.
+        createdAt:
+          type: string
+          format: date-time
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        photoUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        email:
+          type:
+          - string
+          - 'null'
+          format: email
+          description: Null when the caller is staff.
+        status:
+          $ref: '#/components/schemas/MembershipStatus'
+      required:
+      - branchIds
+      - canEdit
+      - createdAt
+      - displayName
+      - email
+      - id
+      - photoUrl
+      - role
+      - status
+      - userId
+      - workspaceId
+    MembershipStatus:
+      enum:
+      - invited
+      - active
+      - removed
+      type: string
+    MembershipUpdateRequest:
+      type: object
+      properties:
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          description: '`manager` or `staff`.'
+        branchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+          minItems: 1
+    NewBranchRequest:
+      type: object
+      description: Needs a name in at least one language. Without `hours` the branch
+        is closed every day.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        area:
+          type: string
+          maxLength: 80
+        addressText:
+          type: string
+          maxLength: 500
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 180
+          minimum: -180
+        hours:
+          $ref: '#/components/schemas/WeeklyHoursRequest'
+        hoursOverrides:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursOverrideRequest'
+          maxItems: 50
+        prepMinutes:
+          type: integer
+          maximum: 180
+          minimum: 1
+        pickupPaused:
+          type: boolean
+    NewInviteRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          allOf:
+          - $ref: '#/components/schemas/Role'
+          description: '`manager` or `staff`.'
+        branchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+          minItems: 1
+      required:
+      - branchIds
+      - email
+      - role
     NewOrderItemRequest:
       type: object
       properties:
@@ -1291,6 +2296,31 @@ components:
       - branchId
       - customerFirstName
       - items
+    NewWorkspaceRequest:
+      type: object
+      description: Needs a name in at least one language.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        phone:
+          type: string
+          minLength: 1
+        logoUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+        bannerUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+      required:
+      - phone
     'Null':
       type: 'null'
     Order:
@@ -1512,6 +2542,15 @@ components:
       required:
       - doneTodayCount
       - todayCount
+    OwnershipTransferRequest:
+      type: object
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+          description: An active manager.
+      required:
+      - membershipId
     PasswordResetRequest:
       type: object
       properties:
@@ -1541,6 +2580,34 @@ components:
           type: string
           minLength: 1
           maxLength: 200
+    ReceivedInvite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspace:
+          $ref: '#/components/schemas/InviteWorkspace'
+        role:
+          $ref: '#/components/schemas/Role'
+        branches:
+          type: array
+          items:
+            $ref: '#/components/schemas/InviteBranch'
+        invitedByName:
+          type:
+          - string
+          - 'null'
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - branches
+      - createdAt
+      - id
+      - invitedByName
+      - role
+      - workspace
     RegistrationRequest:
       type: object
       properties:
@@ -1690,6 +2757,38 @@ components:
       - '4'
       - '5'
       - '6'
+    WeeklyHoursRequest:
+      type: object
+      description: Day 0 is Sunday. A null or omitted day is closed.
+      properties:
+        '0':
+          oneOf:
+          - $ref: '#/components/schemas/DayHoursRequest'
+          - type: 'null'
+        '1':
+          oneOf:
+          - $ref: '#/components/schemas/DayHoursRequest'
+          - type: 'null'
+        '2':
+          oneOf:
+          - $ref: '#/components/schemas/DayHoursRequest'
+          - type: 'null'
+        '3':
+          oneOf:
+          - $ref: '#/components/schemas/DayHoursRequest'
+          - type: 'null'
+        '4':
+          oneOf:
+          - $ref: '#/components/schemas/DayHoursRequest'
+          - type: 'null'
+        '5':
+          oneOf:
+          - $ref: '#/components/schemas/DayHoursRequest'
+          - type: 'null'
+        '6':
+          oneOf:
+          - $ref: '#/components/schemas/DayHoursRequest'
+          - type: 'null'
     Workspace:
       type: object
       properties:
@@ -1735,12 +2834,62 @@ components:
       - phone
       - role
       - status
+    WorkspaceSetup:
+      type: object
+      properties:
+        hasLogo:
+          type: boolean
+        hasBranch:
+          type: boolean
+        hasHours:
+          type: boolean
+          description: A branch opens on at least one weekday.
+        hasProduct:
+          type: boolean
+        hasTeam:
+          type: boolean
+          description: Someone has joined or has a pending invite.
+      required:
+      - hasBranch
+      - hasHours
+      - hasLogo
+      - hasProduct
+      - hasTeam
     WorkspaceStatus:
       enum:
       - pending_review
       - active
       - suspended
       type: string
+    WorkspaceStatusUpdateRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/WorkspaceStatus'
+      required:
+      - status
+    WorkspaceUpdateRequest:
+      type: object
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        phone:
+          type: string
+          minLength: 1
+        logoUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+        bannerUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
     ResourceChange:
       type: object
       properties:

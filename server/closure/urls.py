@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from closure import pages, views
+
+urlpatterns = [
+    path("me", views.DeletableMeView.as_view()),
+    path("workspaces/<uuid:id>", views.ClosableWorkspaceView.as_view()),
+    path("delete-account", pages.DeleteAccountPageView.as_view()),
+]

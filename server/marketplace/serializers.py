@@ -10,6 +10,8 @@ from marketplace.order_request import ItemRequest
 from orders.models import IDEMPOTENCY_KEY_MAX_LENGTH, Order, PaymentStatus
 from orders.payloads import build_order_payload
 from orders.serializers import OrderSerializer
+from uploads.serializers import MediaUrlField
+from workspaces.models import WorkspaceStatus
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
 MAX_ITEM_COUNT = 100
@@ -57,3 +59,25 @@ class MarketplaceOrderSerializer(OrderSerializer):
 
 def build_marketplace_order_payload(order: Order) -> dict[str, Any]:
     return {**build_order_payload(order), "pickupPin": order.pickup_pin, "pickupToken": order.pickup_token}
+
+
+class MarketplaceWorkspaceSerializer(Serializer):
+    id = serializers.UUIDField()
+    nameEn = serializers.CharField(source="name_en")
+    nameAr = serializers.CharField(source="name_ar")
+    logoUrl = MediaUrlField(source="logo")
+    bannerUrl = MediaUrlField(source="banner")
+    phone = serializers.CharField()
+    status = serializers.ChoiceField(WorkspaceStatus.choices)
+    ownerId = serializers.UUIDField(source="owner_id")
+    ownerName = serializers.CharField(source="owner.display_name")
+    ownerEmail = serializers.EmailField(source="owner.email")
+    createdAt = InstantField(source="created_at")
+
+
+class WorkspaceListQuerySerializer(Serializer):
+    status = serializers.ChoiceField(WorkspaceStatus.choices, required=False)
+
+
+class WorkspaceStatusUpdateSerializer(Serializer):
+    status = serializers.ChoiceField(WorkspaceStatus.choices)

@@ -12,12 +12,17 @@ from marketplace.serializers import (
     IDEMPOTENCY_HEADER,
     IdempotencyHeaderSerializer,
     MarketplaceOrderSerializer,
+    MarketplaceWorkspaceSerializer,
     NewOrderSerializer,
+    WorkspaceListQuerySerializer,
+    WorkspaceStatusUpdateSerializer,
     build_marketplace_order_payload,
 )
 from marketplace.services import place_order
 from orders.access import get_order
 from orders.services import cancel_order
+from workspaces.selectors import list_open_workspaces
+from workspaces.services import set_workspace_status
 
 
 class MarketplaceView(APIView):
@@ -51,3 +56,27 @@ class OrderCancellationView(MarketplaceView):
     def post(self, request: Request, id: UUID) -> Response:
         """Cancel a `new` order. Any other status is 409 `order_changed` with the current `order`."""
         return Response(build_marketplace_order_payload(cancel_order(order_id=id)))
+
+
+class WorkspaceListView(MarketplaceView):
+    @extend_schema(
+        operation_id="listMarketplaceWorkspaces",
+        parameters=[WorkspaceListQuerySerializer],
+        responses=MarketplaceWorkspaceSerializer(many=True),
+    )
+    def get(self, request: Request) -> Response:
+        """List the workspaces that are not closed, oldest first."""
+        workspaces = list_open_workspaces(**validate_input(WorkspaceListQuerySerializer, request.query_params))
+        return Response(MarketplaceWorkspaceSerializer(workspaces, many=True).data)
+
+
+class WorkspaceStatusView(MarketplaceView):
+    @extend_schema(
+        operation_id="setMarketplaceWorkspaceStatus",
+        request=WorkspaceStatusUpdateSerializer,
+        responses=MarketplaceWorkspaceSerializer,
+    )
+    def put(self, request: Request, id: UUID) -> Response:
+        """Approve or suspend a workspace. On a change, its owner gets a mail."""
+        values = validate_input(WorkspaceStatusUpdateSerializer, request.data)
+        return Response(MarketplaceWorkspaceSerializer(set_workspace_status(workspace_id=id, **values)).data)

@@ -126,3 +126,11 @@ class PickupVerificationSerializer(Serializer):
         if len(attrs) != 1:
             raise serializers.ValidationError({"pin": str(errors.ONE_CODE_REQUIRED)})
         return attrs
+
+
+class WorkspaceSetupSerializer(Serializer):
+    hasLogo = serializers.BooleanField(source="has_logo")
+    hasBranch = serializers.BooleanField(source="has_branch")
+    hasHours = serializers.BooleanField(source="has_hours", help_text="A branch opens on at least one weekday.")
+    hasProduct = serializers.BooleanField(source="has_product")
+    hasTeam = serializers.BooleanField(source="has_team", help_text="Someone has joined or has a pending invite.")

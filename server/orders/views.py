@@ -22,7 +22,9 @@ from orders.serializers import (
     OrderStatusUpdateSerializer,
     OrderSummarySerializer,
     PickupVerificationSerializer,
+    WorkspaceSetupSerializer,
 )
+from orders.setup_checklist import get_setup_checklist
 from workspaces.access import BranchScope, list_branch_scopes
 
 
@@ -91,3 +93,9 @@ class PickupVerificationView(APIView):
         else:
             order = services.verify_pickup_by_token(order_id=id, user=request.user, token=body["token"])
         return Response(build_order_payload(order))
+
+
+class WorkspaceSetupView(APIView):
+    @extend_schema(operation_id="getWorkspaceSetup", responses=WorkspaceSetupSerializer)
+    def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        return Response(WorkspaceSetupSerializer(get_setup_checklist(user=request.user, workspace_id=id)).data)

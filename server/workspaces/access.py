@@ -10,7 +10,7 @@ from django.db.models import Q, QuerySet
 
 from accounts.models import User
 from common.errors import NotFoundError, PermissionDeniedError
-from workspaces.models import Branch, Membership, MembershipStatus, Role
+from workspaces.models import Branch, Membership, MembershipStatus, Role, Workspace
 
 _ACTIVE_MEMBERSHIPS = Membership.objects.filter(status=MembershipStatus.ACTIVE)
 
@@ -31,6 +31,33 @@ def get_membership(*, user: User, workspace_id: UUID) -> Membership:
         return filter_active_memberships(user).get(workspace_id=workspace_id)
     except Membership.DoesNotExist as error:
         raise NotFoundError from error
+
+
+def lock_workspace(workspace_id: UUID) -> Workspace:
+    """Lock an open workspace without authorization. Every write to its profile or team holds this lock.
+
+    Lock order: user, workspaces by id, branches by id.
+    """
+    # `no_key` lets intake insert orders that reference the workspace meanwhile.
+    try:
+        return Workspace.objects.select_for_update(no_key=True).get(id=workspace_id, closed_at=None)
+    except Workspace.DoesNotExist as error:
+        raise NotFoundError from error
+
+
+def lock_workspace_for_member(*, user: User, workspace_id: UUID) -> Membership:
+    """The membership is read after the lock, so it cannot change before the transaction ends."""
+    workspace = lock_workspace(workspace_id)
+    membership = get_membership(user=user, workspace_id=workspace_id)
+    membership.workspace = workspace
+    return membership
+
+
+def lock_workspace_for_owner(*, user: User, workspace_id: UUID) -> Membership:
+    membership = lock_workspace_for_member(user=user, workspace_id=workspace_id)
+    if membership.role != Role.OWNER:
+        raise PermissionDeniedError
+    return membership
 
 
 def require_branch_access(*, user: User, workspace_id: UUID, branch_id: UUID) -> Membership:

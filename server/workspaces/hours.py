@@ -10,6 +10,7 @@ from common.time import QATAR_TIMEZONE, get_qatar_date
 
 DAYS_PER_WEEK = 7
 MAX_LOOKAHEAD_DAYS = 400
+MINUTES_PER_DAY = 24 * 60
 ONE_DAY = timedelta(days=1)
 
 
@@ -49,6 +50,12 @@ class Interval(NamedTuple):
 
 def build_closed_week() -> WeeklyHours:
     return {str(day_index): None for day_index in range(DAYS_PER_WEEK)}
+
+
+def count_minutes_between(start_time: str, end_time: str) -> int:
+    """Count forward from `start_time`, past midnight if needed. Equal times give 0."""
+    start, end = time.fromisoformat(start_time), time.fromisoformat(end_time)
+    return ((end.hour - start.hour) * 60 + end.minute - start.minute) % MINUTES_PER_DAY
 
 
 @dataclass(frozen=True)

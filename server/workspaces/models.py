@@ -32,17 +32,23 @@ class MembershipStatus(models.TextChoices):
 
 
 class Workspace(NamedModel):
-    owner = models.OneToOneField(User, models.PROTECT, related_name="owned_workspace")
+    owner = models.ForeignKey(User, models.PROTECT, related_name="owned_workspaces")
     logo = models.CharField(max_length=STORAGE_NAME_MAX_LENGTH, blank=True, default="")
     banner = models.CharField(max_length=STORAGE_NAME_MAX_LENGTH, blank=True, default="")
     phone = models.CharField(max_length=16)
     status = models.CharField(max_length=16, choices=WorkspaceStatus, default=WorkspaceStatus.PENDING_REVIEW)
     created_at = models.DateTimeField(default=timezone.now)
+    # A closed workspace has no members. Its row remains for its past orders.
+    closed_at = models.DateTimeField(null=True, blank=True)
 
     class Meta:
         constraints = [
             *NamedModel.Meta.constraints,
             models.CheckConstraint(name="workspace_status_is_known", condition=Q(status__in=WorkspaceStatus.values)),
+            models.UniqueConstraint(name="workspace_one_open_per_owner", fields=["owner"], condition=Q(closed_at=None)),
+            models.CheckConstraint(
+                name="workspace_closed_is_suspended", condition=Q(closed_at=None) | Q(status="suspended")
+            ),
         ]
 
 
@@ -92,6 +98,7 @@ class Membership(UuidModel):
     status = models.CharField(max_length=16, choices=MembershipStatus)
     invite_email = models.EmailField(blank=True, default="", db_index=True)
     invited_by = models.ForeignKey(User, models.SET_NULL, null=True, blank=True, related_name="sent_invites")
+    invite_sent_at = models.DateTimeField(default=timezone.now)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:

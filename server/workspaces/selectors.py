@@ -5,7 +5,7 @@ from uuid import UUID
 from accounts.models import User
 from workspaces.access import filter_accessible_branches, filter_active_memberships, get_membership
 from workspaces.hours import BranchOpenState
-from workspaces.models import Branch, Membership
+from workspaces.models import Branch, Membership, Workspace, WorkspaceStatus
 
 
 @dataclass(frozen=True)
@@ -21,6 +21,16 @@ class BranchWithState:
 
 def list_memberships(*, user: User) -> list[Membership]:
     return list(filter_active_memberships(user).select_related("workspace").order_by("created_at", "id"))
+
+
+def find_owned_workspace(user: User) -> Workspace | None:
+    return Workspace.objects.filter(owner=user, closed_at=None).first()
+
+
+def list_open_workspaces(*, status: WorkspaceStatus | None = None) -> list[Workspace]:
+    """List across tenants, for the marketplace operator."""
+    workspaces = Workspace.objects.filter(closed_at=None).select_related("owner").order_by("created_at", "id")
+    return list(workspaces.filter(status=status) if status else workspaces)
 
 
 def list_branches(*, user: User, workspace_id: UUID) -> list[Branch]:

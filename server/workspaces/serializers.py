@@ -2,12 +2,21 @@ from typing import Any
 
 from rest_framework import serializers
 
+from common.models import NAME_MAX_LENGTH, TEXT_MAX_LENGTH
 from common.serializers import InstantField, Serializer
-from uploads.serializers import MediaUrlField
-from workspaces.hours import DAYS_PER_WEEK, BranchOpenState, DayHours
+from uploads.serializers import MediaUrlField, MediaUrlInputField
+from workspaces.errors import INCOMPLETE_PIN, NAME_REQUIRED
+from workspaces.fields import CoordinateField, QatarPhoneField
+from workspaces.hours import BranchOpenState
+from workspaces.hours_serializers import (
+    HoursOverrideInputSerializer,
+    HoursOverrideSerializer,
+    WeeklyHoursInputSerializer,
+    WeeklyHoursSerializer,
+    validate_disjoint_overrides,
+)
+from workspaces.limits import MAX_HOURS_OVERRIDE_COUNT, MAX_PREP_MINUTES
 from workspaces.models import Role, WorkspaceStatus
-
-CLOCK_TIME_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
 
 
 # Serializes the caller's Membership, because the response includes their role.
@@ -22,37 +31,6 @@ class WorkspaceSerializer(Serializer):
     ownerId = serializers.UUIDField(source="workspace.owner_id")
     createdAt = InstantField(source="workspace.created_at")
     role = serializers.ChoiceField(Role.choices)
-
-
-class HoursBreakSerializer(Serializer):
-    start = serializers.RegexField(CLOCK_TIME_PATTERN)
-    end = serializers.RegexField(CLOCK_TIME_PATTERN)
-
-
-class DayHoursSerializer(Serializer):
-    """Qatar clock times. A `close` at or before `open` falls on the next day."""
-
-    open = serializers.RegexField(CLOCK_TIME_PATTERN)
-    close = serializers.RegexField(CLOCK_TIME_PATTERN)
-    breaks = HoursBreakSerializer(many=True)
-
-    def to_representation(self, instance: DayHours) -> dict[str, Any]:
-        return super().to_representation({"breaks": [], **instance})
-
-
-class WeeklyHoursSerializer(Serializer):
-    """Day 0 is Sunday. A closed day is null."""
-
-    def get_fields(self) -> dict[str, Any]:
-        return {str(day_index): DayHoursSerializer(allow_null=True) for day_index in range(DAYS_PER_WEEK)}
-
-
-class HoursOverrideSerializer(Serializer):
-    """Replaces the weekly hours from `startDate` to `endDate` inclusive. Null `hours` closes those days."""
-
-    startDate = serializers.DateField()
-    endDate = serializers.DateField()
-    hours = DayHoursSerializer(allow_null=True)
 
 
 # Serializes a BranchWithState.
@@ -74,3 +52,55 @@ class BranchSerializer(Serializer):
     openStateChangesAt = InstantField(
         source="changes_at", allow_null=True, help_text="When `openState` next changes by the clock."
     )
+
+
+class NamesInputSerializer(Serializer):
+    nameEn = serializers.CharField(source="name_en", max_length=NAME_MAX_LENGTH, allow_blank=True, required=False)
+    nameAr = serializers.CharField(source="name_ar", max_length=NAME_MAX_LENGTH, allow_blank=True, required=False)
+
+
+class RequiredNameInputSerializer(NamesInputSerializer):
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if not (attrs.get("name_en") or attrs.get("name_ar")):
+            raise serializers.ValidationError({"nameEn": str(NAME_REQUIRED)})
+        return attrs
+
+
+class WorkspaceUpdateSerializer(NamesInputSerializer):
+    phone = QatarPhoneField(required=False)
+    logoUrl = MediaUrlInputField(source="logo", required=False)
+    bannerUrl = MediaUrlInputField(source="banner", required=False)
+
+
+class NewWorkspaceSerializer(WorkspaceUpdateSerializer, RequiredNameInputSerializer):
+    """Needs a name in at least one language."""
+
+    phone = QatarPhoneField()
+
+
+class NewBranchSerializer(RequiredNameInputSerializer):
+    """Needs a name in at least one language. Without `hours` the branch is closed every day."""
+
+    area = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, required=False)
+    addressText = serializers.CharField(
+        source="address_text", max_length=TEXT_MAX_LENGTH, allow_blank=True, required=False
+    )
+    lat = CoordinateField(max_degrees=90)
+    lng = CoordinateField(max_degrees=180)
+    hours = WeeklyHoursInputSerializer(required=False)
+    hoursOverrides = serializers.ListField(
+        source="hours_overrides",
+        child=HoursOverrideInputSerializer(),
+        max_length=MAX_HOURS_OVERRIDE_COUNT,
+        validators=[validate_disjoint_overrides],
+        required=False,
+    )
+    prepMinutes = serializers.IntegerField(
+        source="prep_minutes", min_value=1, max_value=MAX_PREP_MINUTES, required=False
+    )
+    pickupPaused = serializers.BooleanField(source="pickup_paused", required=False)
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if (attrs.get("lat") is None) != (attrs.get("lng") is None):
+            raise serializers.ValidationError({"lat" if attrs.get("lat") is None else "lng": str(INCOMPLETE_PIN)})
+        return super().validate(attrs)

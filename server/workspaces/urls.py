@@ -2,9 +2,9 @@ from django.urls import path
 
 from workspaces import views
 
+# closure.urls routes /workspaces/{id}.
 urlpatterns = [
     path("workspaces", views.WorkspaceListView.as_view()),
-    path("workspaces/<uuid:id>", views.WorkspaceView.as_view()),
     path("workspaces/<uuid:id>/branches", views.BranchListView.as_view()),
     path("branches/<uuid:id>", views.BranchView.as_view()),
 ]

@@ -6,8 +6,15 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
-from workspaces import access, selectors
-from workspaces.serializers import BranchSerializer, WorkspaceSerializer
+from common.serializers import validate_input
+from workspaces import access, selectors, services
+from workspaces.serializers import (
+    BranchSerializer,
+    NewBranchSerializer,
+    NewWorkspaceSerializer,
+    WorkspaceSerializer,
+    WorkspaceUpdateSerializer,
+)
 
 
 class WorkspaceListView(APIView):
@@ -15,11 +22,25 @@ class WorkspaceListView(APIView):
     def get(self, request: AuthenticatedRequest) -> Response:
         return Response(WorkspaceSerializer(selectors.list_memberships(user=request.user), many=True).data)
 
+    @extend_schema(operation_id="createWorkspace", request=NewWorkspaceSerializer, responses={201: WorkspaceSerializer})
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Create a workspace in `pending_review`. A caller who owns one gets 409 `already_owner`."""
+        values = validate_input(NewWorkspaceSerializer, request.data)
+        membership = services.create_workspace(user=request.user, values=values)
+        return Response(WorkspaceSerializer(membership).data, status=201)
+
 
 class WorkspaceView(APIView):
     @extend_schema(operation_id="getWorkspace", responses=WorkspaceSerializer)
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         return Response(WorkspaceSerializer(access.get_membership(user=request.user, workspace_id=id)).data)
+
+    @extend_schema(operation_id="updateWorkspace", request=WorkspaceUpdateSerializer, responses=WorkspaceSerializer)
+    def patch(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Edit the restaurant's profile. Owner only."""
+        changes = validate_input(WorkspaceUpdateSerializer, request.data)
+        membership = services.update_workspace(user=request.user, workspace_id=id, changes=changes)
+        return Response(WorkspaceSerializer(membership).data)
 
 
 class BranchListView(APIView):
@@ -30,6 +51,13 @@ class BranchListView(APIView):
         branches = selectors.list_branches(user=request.user, workspace_id=id)
         states = [selectors.compute_branch_state(branch, now) for branch in branches]
         return Response(BranchSerializer(states, many=True).data)
+
+    @extend_schema(operation_id="createBranch", request=NewBranchSerializer, responses={201: BranchSerializer})
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Add a branch. Owner only."""
+        values = validate_input(NewBranchSerializer, request.data)
+        branch = services.create_branch(user=request.user, workspace_id=id, values=values)
+        return Response(BranchSerializer(selectors.compute_branch_state(branch, timezone.now())).data, status=201)
 
 
 class BranchView(APIView):

@@ -1,0 +1,47 @@
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from accounts.access import lock_user
+from accounts.models import User
+from accounts.services import anonymize_user
+from closure.errors import HasOpenOrdersError, OwnsWorkspaceError
+from orders.models import IS_OPEN
+from team.access import filter_invites, filter_members
+from team.events import publish_access_change
+from team.services.invites import delete_invites
+from team.services.members import end_membership
+from workspaces.access import filter_active_memberships, lock_workspace_for_owner
+from workspaces.models import Workspace, WorkspaceStatus
+from workspaces.selectors import find_owned_workspace
+
+
+@transaction.atomic
+def close_workspace(*, user: User, workspace_id: UUID) -> None:
+    """Permanent. The workspace, its branches and its menu remain as rows, for the marketplace's past orders."""
+    workspace = lock_workspace_for_owner(user=user, workspace_id=workspace_id).workspace
+    # Intake holds its branch's lock until it commits, so the check below sees every order in flight.
+    # Intake that waits for the lock reads the branch again and finds it archived.
+    branches = list(workspace.branches.select_for_update(no_key=True).order_by("id"))
+    if workspace.orders.filter(IS_OPEN).exists():
+        raise HasOpenOrdersError
+    workspace.branches.filter(id__in=[branch.id for branch in branches]).update(archived=True)
+    workspace.status, workspace.closed_at = WorkspaceStatus.SUSPENDED, timezone.now()
+    workspace.save(update_fields=["status", "closed_at"])
+    publish_access_change(*filter_members().filter(workspace=workspace))
+    delete_invites(list(filter_invites().filter(workspace=workspace)))
+    workspace.memberships.all().delete()
+
+
+@transaction.atomic
+def delete_account(*, user: User) -> None:
+    user = lock_user(user.id)
+    if find_owned_workspace(user):
+        raise OwnsWorkspaceError
+    memberships = filter_active_memberships(user)
+    workspaces = Workspace.objects.filter(id__in=memberships.values("workspace_id"))
+    locked_workspaces = list(workspaces.select_for_update(no_key=True).order_by("id"))
+    for membership in memberships.filter(workspace__in=locked_workspaces):
+        end_membership(membership)
+    anonymize_user(user)
