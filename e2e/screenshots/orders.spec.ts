@@ -128,7 +128,7 @@ describeInEachLanguage(() => {
       await waitForCachedOrder(app, order);
       await app.page.route(ORDER_LIST_ROUTE, (route) => route.fulfill({ status: 500 }));
       await app.page.reload();
-      await expect(app.getText(app.t('orders.banners.refreshFailed'))).toBeVisible();
+      await expect(app.getText(app.t('components.refreshFailed'))).toBeVisible();
       await capture('orders-refresh-failed');
     });
 

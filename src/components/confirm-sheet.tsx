@@ -1,8 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '@/src/theme/spacing';
-
 import { Button } from './button';
+import { ButtonRow } from './button-row';
 import { Sheet } from './sheet';
 import { Text } from './text';
 
@@ -32,17 +29,16 @@ export function ConfirmSheet({
   onClose,
 }: ConfirmSheetProps) {
   const footer = (
-    <View style={styles.actions}>
-      <Button variant="tonal" label={cancelLabel} onPress={onClose} disabled={isBusy} style={styles.action} />
+    <ButtonRow>
+      <Button variant="tonal" label={cancelLabel} onPress={onClose} disabled={isBusy} />
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
         label={confirmLabel}
         onPress={onConfirm}
         isBusy={isBusy}
         disabled={isConfirmDisabled}
-        style={styles.action}
       />
-    </View>
+    </ButtonRow>
   );
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={title} footer={footer}>
@@ -50,9 +46,3 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The buttons stack when their labels do not fit in one row.
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-});

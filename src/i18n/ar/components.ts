@@ -4,6 +4,7 @@ export const components = {
   back: 'رجوع',
   close: 'إغلاق',
   loading: 'جارٍ التحميل',
+  refreshFailed: 'قد لا تكون هذه القائمة محدّثة',
   offline: 'لا يوجد اتصال بالإنترنت',
   showPassword: 'إظهار كلمة المرور',
   hidePassword: 'إخفاء كلمة المرور',

@@ -70,7 +70,6 @@ export const orders = {
     paused: 'الطلبات متوقفة مؤقتًا. لا يستقبل هذا الفرع طلبات جديدة.',
     closed: 'هذا الفرع مغلق.',
     closedUntil: 'هذا الفرع مغلق. يفتح {{time}}.',
-    refreshFailed: 'قد لا تكون هذه القائمة محدّثة',
     otherBranch: '{{orders}} في {{branch}}',
   },
   loadMore: 'عرض المزيد',

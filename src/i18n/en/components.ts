@@ -4,6 +4,7 @@ export const components = {
   back: 'Back',
   close: 'Close',
   loading: 'Loading',
+  refreshFailed: 'This list may be out of date',
   offline: 'Offline',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

@@ -54,7 +54,6 @@ export const orders = {
     paused: 'Pickup is paused. This branch gets no new orders.',
     closed: 'This branch is closed.',
     closedUntil: 'This branch is closed. It opens {{time}}.',
-    refreshFailed: 'This list may be out of date',
     otherBranch: '{{orders}} at {{branch}}',
   },
   loadMore: 'Load more',

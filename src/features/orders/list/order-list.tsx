@@ -5,14 +5,12 @@ import { StyleSheet, View, type FlatListProps } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { Order } from '@/src/api/schema';
-import { Banner } from '@/src/components/banner';
 import { EmptyState } from '@/src/components/empty-state';
 import { ListSkeleton } from '@/src/components/list-skeleton';
 import { QueryFallback } from '@/src/components/query-fallback';
+import { RefreshErrorBanner } from '@/src/components/refresh-error-banner';
 import { useRefreshControl } from '@/src/components/use-refresh-control';
-import { getErrorMessage } from '@/src/i18n/get-error-message';
 import type { OrderSegment } from '@/src/lib/order-status';
-import { useIsOnline } from '@/src/lib/use-is-online';
 import { durationsMs } from '@/src/theme/motion';
 import { sizes, spacing } from '@/src/theme/spacing';
 
@@ -35,7 +33,6 @@ interface OrderListProps extends SegmentListProps, Pick<FlatListProps<Order>, 'o
 
 export function OrderList({ segment, query, orders, renderOrder, banners, ...listProps }: OrderListProps) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const refreshControl = useRefreshControl(() => queryClient.refetchQueries({ type: 'active' }));
   const hasData = query.data !== undefined;
@@ -56,14 +53,7 @@ export function OrderList({ segment, query, orders, renderOrder, banners, ...lis
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>
-          {hasData && isOnline && query.error && (
-            <Banner
-              tone="warning"
-              title={t('orders.banners.refreshFailed')}
-              detail={getErrorMessage(query.error)}
-              action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-            />
-          )}
+          <RefreshErrorBanner query={query} />
           {banners}
         </>
       }

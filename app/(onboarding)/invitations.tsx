@@ -1,0 +1,1 @@
+export { InvitationsScreen as default } from '@/src/features/onboarding/invitations/invitations-screen';

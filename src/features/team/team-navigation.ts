@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+
+export type TeamSegment = 'members' | 'invites';
+
+export function openInviteForm(): void {
+  router.navigate('/team/invite');
+}
+
+export function returnToTeam(segment: TeamSegment): void {
+  router.dismissTo({ pathname: '/team', params: { segment } });
+}

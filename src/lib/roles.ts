@@ -1,0 +1,19 @@
+import type { Role } from '@/src/api/schema';
+
+/** Ownership changes only through a transfer. */
+export type AssignableRole = Exclude<Role, 'owner'>;
+
+const ASSIGNABLE_ROLES: Record<Role, readonly AssignableRole[]> = {
+  owner: ['manager', 'staff'],
+  manager: ['staff'],
+  staff: [],
+};
+
+/** The roles that a member with `role` can give to another member. */
+export function getAssignableRoles(role: Role): readonly AssignableRole[] {
+  return ASSIGNABLE_ROLES[role];
+}
+
+export function canManageTeam(role: Role): boolean {
+  return getAssignableRoles(role).length > 0;
+}
