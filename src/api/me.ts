@@ -3,7 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApi } from './api-context';
 import { getBody } from './client';
 import { queryKeys } from './query-keys';
-import type { User } from './schema';
+import type { UserUpdateRequest } from './schema';
 
 export function useMe() {
   const api = useApi();
@@ -14,7 +14,7 @@ export function useUpdateMe() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: Partial<Pick<User, 'displayName' | 'locale'>>) => getBody(api.PATCH('/me', { body })),
+    mutationFn: (body: UserUpdateRequest) => getBody(api.PATCH('/me', { body })),
     onSuccess: (user) => queryClient.setQueryData(queryKeys.me, user),
   });
 }

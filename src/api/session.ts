@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '@/src/services/types';
+import { usePreferencesStore } from '@/src/stores/preferences-store';
 import { clearSelection } from '@/src/stores/selection-store';
 import { useSessionStore, type SessionEndReason } from '@/src/stores/session-store';
 
@@ -23,7 +24,9 @@ export async function endSession(
 ): Promise<void> {
   useSessionStore.setState({ token: null, endReason, returnPath: null });
   clearSelection();
+  // The server deletes a device token together with its session.
+  usePreferencesStore.setState({ deviceTokenId: null });
   queryClient.removeQueries();
   services.crashReporter.setUserId(null);
-  await Promise.all([services.tokenStore.deleteToken(), deletePersistedCache()]);
+  await Promise.all([services.tokenStore.deleteToken(), deletePersistedCache(), services.push?.unregister()]);
 }

@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { SECOND_MS } from '@/src/lib/duration';
@@ -25,10 +25,16 @@ function refetchOrders(queryClient: QueryClient): void {
   void queryClient.invalidateQueries({ queryKey: queryKeys.orders }, { cancelRefetch: false });
 }
 
-function refetchResource(queryClient: QueryClient, { resource, workspaceId }: ResourceChange): void {
-  const queryKey =
-    resource === 'workspace' ? queryKeys.workspaces : [...queryKeys.workspaceData(workspaceId), resource];
-  void queryClient.invalidateQueries({ queryKey });
+function getResourceKey({ resource, workspaceId }: ResourceChange): QueryKey {
+  if (resource === 'workspace') return queryKeys.workspaces;
+  if (resource === 'invites') return queryKeys.myInvites;
+  return [...queryKeys.workspaceData(workspaceId), resource];
+}
+
+function refetchResource(queryClient: QueryClient, change: ResourceChange): void {
+  void queryClient.invalidateQueries({ queryKey: getResourceKey(change) });
+  // The set-up checklist depends on every resource.
+  void queryClient.invalidateQueries({ queryKey: queryKeys.setup(change.workspaceId) });
 }
 
 /** Keeps the cache current through the order stream, push messages and polling. */

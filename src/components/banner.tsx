@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
     borderWidth: 1,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 215, flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   texts: { flex: 1 },
 });

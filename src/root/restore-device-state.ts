@@ -1,6 +1,7 @@
 import { i18n } from '@/src/i18n/i18n';
 import { loadLanguage } from '@/src/i18n/language-preference';
 import type { Services } from '@/src/services/types';
+import { usePreferencesStore } from '@/src/stores/preferences-store';
 import { useSelectionStore } from '@/src/stores/selection-store';
 import { useSessionStore } from '@/src/stores/session-store';
 
@@ -20,6 +21,7 @@ export async function restoreDeviceState(services: Services): Promise<void> {
     restoreLanguage(services),
     restoreSession(services),
     Promise.resolve(useSelectionStore.persist.rehydrate()),
+    Promise.resolve(usePreferencesStore.persist.rehydrate()),
     services.systemUi.lockOrientation(),
   ];
   await Promise.all(steps.map((step) => step.catch((error: Error) => services.crashReporter.recordError(error))));

@@ -3,8 +3,6 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 
 import { useSessionStore } from '@/src/stores/session-store';
 
-import { useSessionEffects } from './use-session-effects';
-
 function SignInRedirect() {
   const endReason = useSessionStore((session) => session.endReason);
   const [requestedPath] = useState(usePathname());
@@ -16,13 +14,8 @@ function SignInRedirect() {
   return <Redirect href={endReason === 'expired' ? '/sign-in' : '/welcome'} withAnchor />;
 }
 
-function ActiveSession({ children }: PropsWithChildren) {
-  useSessionEffects();
-  return children;
-}
-
 /** Renders its children for a signed-in user, and sends anyone else to sign in first. */
 export function SessionGuard({ children }: PropsWithChildren) {
   const isSignedIn = useSessionStore((session) => session.token !== null);
-  return isSignedIn ? <ActiveSession>{children}</ActiveSession> : <SignInRedirect />;
+  return isSignedIn ? children : <SignInRedirect />;
 }

@@ -20,6 +20,7 @@ export function buildUser(overrides: Partial<User> = {}): User {
     photoUrl: null,
     locale: 'en',
     emailVerified: true,
+    verificationResendAt: null,
     ...overrides,
   };
 }

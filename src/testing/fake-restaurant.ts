@@ -25,6 +25,8 @@ export function installFakeRestaurant(overrides: Partial<RestaurantData> = {}) {
   api.setRoute('GET /me', () => data.user);
   api.setRoute('PATCH /me', ({ body }) => (data.user = { ...data.user, ...(body as Partial<User>) }));
   api.setRoute('GET /workspaces', () => data.workspaces);
+  api.setRoute('GET /invites', () => []);
+  api.setRoute('POST /device-tokens', ({ body }) => ({ id: 'device-token-1', ...(body as object) }));
   for (const { id } of data.workspaces) {
     api.setRoute(`GET /workspaces/${id}/branches`, () => data.branches.filter(({ workspaceId }) => workspaceId === id));
   }

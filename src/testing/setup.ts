@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
+import { usePreferencesStore } from '@/src/stores/preferences-store';
 import { clearSelection } from '@/src/stores/selection-store';
 import { useSessionStore } from '@/src/stores/session-store';
 
@@ -32,5 +33,6 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   FakeEventSource.instances = [];
   useSessionStore.setState(useSessionStore.getInitialState());
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
   clearSelection();
 });

@@ -7,6 +7,7 @@ import { colors } from '@/src/theme/colors';
 
 const TAB_ICONS = {
   index: { outline: 'receipt-outline', filled: 'receipt' },
+  team: { outline: 'people-outline', filled: 'people' },
   settings: { outline: 'settings-outline', filled: 'settings' },
 } as const;
 
@@ -20,6 +21,7 @@ export default function TabsLayout() {
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.page } }}
     >
       <Tabs.Screen name="index" options={{ title: t('common.tabs.orders'), tabBarBadge: newOrderCount || undefined }} />
+      <Tabs.Screen name="team" options={{ title: t('common.tabs.team') }} />
       <Tabs.Screen name="settings" options={{ title: t('common.tabs.settings') }} />
     </Tabs>
   );

@@ -30,7 +30,11 @@ export function PinInput({ value, onChange, hasError, disabled }: PinInputProps)
         {Array.from({ length: PIN_LENGTH }, (_, index) => (
           <View
             key={index}
-            style={[styles.cell, hasError && styles.invalid, isFocused && index === value.length && styles.focused]}
+            style={[
+              styles.cell,
+              hasError && styles.invalid,
+              isFocused && !disabled && index === value.length && styles.focused,
+            ]}
           >
             <Text variant="screenTitle" align="center">
               {value[index]}

@@ -96,6 +96,19 @@ describe('QR code', () => {
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
+  test('a code that is presented again after a failed request is sent again', async () => {
+    const { order, refuseWith, getSentBodies } = await renderVerifyPickup();
+    const payload = JSON.stringify({ orderId: order.id, pickupToken: 'token' });
+    refuseWith(503, { code: 'service_unavailable' });
+    await pressButton('Scan QR');
+    await scanCode(payload);
+    await advanceTime(3000);
+
+    await scanCode(payload);
+
+    expect(getSentBodies()).toHaveLength(2);
+  });
+
   test('works while PIN entry is locked', async () => {
     const { order } = await renderVerifyPickup({ pinLockedUntil: getInstantInMinutes(5) });
     await pressButton('Scan QR');

@@ -7,12 +7,14 @@ import { useServices } from '@/src/services/services-context';
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/spacing';
 
+/** A code counts as a new scan once it has been out of view for this long. */
+const RESCAN_DELAY_MS = 2000;
 const FRAME_SIZE = 176;
 const CORNER_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
 
 interface ViewfinderProps {
   isBusy: boolean;
-  /** Called once for each distinct code, however many camera frames contain it. */
+  /** Called once each time a code is presented, however many camera frames contain it. */
   onScan: (payload: string) => void;
   onError: () => void;
   onClose: () => void;
@@ -22,12 +24,13 @@ export function Viewfinder({ isBusy, onScan, onError, onClose }: ViewfinderProps
   const { t } = useTranslation();
   const CameraView = useServices().qrScanner.View;
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const handledPayloads = useRef(new Set<string>());
+  const lastSeenTimes = useRef(new Map<string, number>());
 
   function handleScan(payload: string): void {
-    if (isBusy || handledPayloads.current.has(payload)) return;
-    handledPayloads.current.add(payload);
-    onScan(payload);
+    const isRepeat = Date.now() - (lastSeenTimes.current.get(payload) ?? 0) < RESCAN_DELAY_MS;
+    if (isBusy && !isRepeat) return;
+    lastSeenTimes.current.set(payload, Date.now());
+    if (!isRepeat) onScan(payload);
   }
 
   return (

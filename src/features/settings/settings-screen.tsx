@@ -5,17 +5,21 @@ import { Screen } from '@/src/components/screen';
 import { Text } from '@/src/components/text';
 import { colors } from '@/src/theme/colors';
 
+import { AccountGroup } from './account-group';
 import { LanguageGroup } from './language-group';
+import { NotificationGroup } from './notification-group';
 import { ProfileCard } from './profile-card';
-import { SignOutGroup } from './sign-out-group';
+import { RestaurantGroup } from './restaurant-group';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('common.tabs.settings')} isTab>
       <ProfileCard />
+      <RestaurantGroup />
+      <NotificationGroup />
       <LanguageGroup />
-      <SignOutGroup />
+      <AccountGroup />
       <Text variant="detail" align="center" color={colors.tertiary}>
         {t('settings.version', { version: Constants.expoConfig?.version })}
       </Text>

@@ -1,5 +1,6 @@
 export const common = {
   retry: 'إعادة المحاولة',
+  ok: 'حسنًا',
   cancel: 'إلغاء',
   openSettings: 'فتح الإعدادات',
   goToOrders: 'الانتقال إلى الطلبات',
@@ -13,8 +14,12 @@ export const common = {
   forbidden: { title: 'ليست لديك صلاحية لعرض هذه الصفحة', detail: 'اطلب الصلاحية من المالك أو من مديرك.' },
   notFound: { title: 'لم نجد شيئًا هنا', detail: 'قد يكون الرابط غير صحيح أو أن العنصر حُذف.' },
   noCache: { title: 'غير متاح دون اتصال', detail: 'سيتم التحميل تلقائيًا عند عودة الاتصال.' },
+  accessRemoved: {
+    title: 'لم تعد لديك صلاحية الوصول إلى {{name}}',
+    detail: 'لم تعد ضمن فريق العمل، أو أن المطعم أُغلق. حُذفت طلباته من هذا الجهاز.',
+  },
   crash: { title: 'حدث خطأ ما', detail: 'طلباتك محفوظة. أعد المحاولة للمتابعة.' },
-  tabs: { orders: 'الطلبات', settings: 'الإعدادات' },
+  tabs: { orders: 'الطلبات', team: 'الفريق', settings: 'الإعدادات' },
   roles: { owner: 'المالك', manager: 'المدير', staff: 'موظف' },
   workspaceStatus: { pending_review: 'قيد المراجعة', active: 'نشط', suspended: 'موقوف' },
   branchState: { open: 'مفتوح', closed: 'مغلق', paused: 'متوقف مؤقتًا' },

@@ -1,5 +1,6 @@
 export const common = {
   retry: 'Retry',
+  ok: 'OK',
   cancel: 'Cancel',
   openSettings: 'Open settings',
   goToOrders: 'Go to orders',
@@ -13,8 +14,12 @@ export const common = {
   forbidden: { title: 'You do not have permission to see this', detail: 'Ask the owner or your manager for access.' },
   notFound: { title: 'Nothing was found here', detail: 'The link may be wrong, or the item was removed.' },
   noCache: { title: 'Not available offline', detail: 'It will load by itself when the connection is back.' },
+  accessRemoved: {
+    title: 'You no longer have access to {{name}}',
+    detail: 'You are no longer on its team, or the restaurant was closed. Its orders were deleted from this device.',
+  },
   crash: { title: 'Something went wrong', detail: 'Your orders are safe. Try again to continue.' },
-  tabs: { orders: 'Orders', settings: 'Settings' },
+  tabs: { orders: 'Orders', team: 'Team', settings: 'Settings' },
   roles: { owner: 'Owner', manager: 'Manager', staff: 'Staff' },
   workspaceStatus: { pending_review: 'Pending review', active: 'Active', suspended: 'Suspended' },
   branchState: { open: 'Open', closed: 'Closed', paused: 'Paused' },

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { ConfirmSheet } from '@/src/components/confirm-sheet';
 import { Row } from '@/src/components/row';
 import { RowGroup } from '@/src/components/row-group';
 
-export function SignOutGroup() {
+export function AccountGroup() {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -14,7 +15,19 @@ export function SignOutGroup() {
   return (
     <>
       <RowGroup>
-        <Row title={t('settings.signOut')} icon="log-out-outline" tone="error" onPress={() => setIsConfirming(true)} />
+        <Row
+          title={t('settings.signOut')}
+          icon="log-out-outline"
+          isIconDirectional
+          tone="error"
+          onPress={() => setIsConfirming(true)}
+        />
+        <Row
+          title={t('settings.deletion.title')}
+          icon="trash-outline"
+          tone="neutral"
+          onPress={() => router.navigate('/delete-account')}
+        />
       </RowGroup>
       <ConfirmSheet
         isVisible={isConfirming}

@@ -1,25 +1,23 @@
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/src/api/auth';
-import type { useWorkspaces } from '@/src/api/workspaces';
 import { AuthScreen } from '@/src/components/auth-screen';
 import { Button } from '@/src/components/button';
-import { EmptyState } from '@/src/components/empty-state';
 import { ListSkeleton } from '@/src/components/list-skeleton';
 import { QueryFallback } from '@/src/components/query-fallback';
+import { useIsOnline } from '@/src/lib/use-is-online';
 
-export function NoWorkspaceScreen({ workspacesQuery }: { workspacesQuery: ReturnType<typeof useWorkspaces> }) {
+/** Shown while a guard waits for a query. Signing out stays possible when that query cannot finish. */
+export function AccountLoadingScreen({ query }: Pick<ComponentProps<typeof QueryFallback>, 'query'>) {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const isOnline = useIsOnline();
 
   return (
     <AuthScreen>
-      {workspacesQuery.data ? (
-        <EmptyState illustration="branch" title={t('auth.noWorkspace.title')} detail={t('auth.noWorkspace.detail')} />
-      ) : (
-        <QueryFallback query={workspacesQuery} skeleton={<ListSkeleton />} />
-      )}
-      {!workspacesQuery.isLoading && (
+      <QueryFallback query={query} skeleton={<ListSkeleton />} />
+      {(query.error || !isOnline) && (
         <Button
           variant="text"
           label={t('settings.signOut')}

@@ -2,10 +2,13 @@ import { useEffect } from 'react';
 
 import { useMe, useUpdateMe } from '@/src/api/me';
 import { useLiveUpdates } from '@/src/api/use-live-updates';
+import { usePushRegistration } from '@/src/api/use-push-registration';
 import { useTokenRenewal } from '@/src/api/use-token-renewal';
 import { useLanguage } from '@/src/i18n/use-language';
 import { useIsOnline } from '@/src/lib/use-is-online';
 import { useServices } from '@/src/services/services-context';
+
+import { LostWorkspaceNotice } from './lost-workspace-notice';
 
 function useCrashReportIdentity(): void {
   const { crashReporter } = useServices();
@@ -28,10 +31,17 @@ function useAccountLanguage(): void {
   }, [accountLanguage, isOnline, language, updateMe]);
 }
 
-/** Everything that runs for as long as a user is signed in. */
-export function useSessionEffects(): void {
+function VerifiedSessionEffects() {
   useLiveUpdates();
   useTokenRenewal();
-  useCrashReportIdentity();
+  usePushRegistration();
   useAccountLanguage();
+  return <LostWorkspaceNotice />;
+}
+
+/** Everything that runs for as long as a user is signed in, whichever screen is open. */
+export function SessionEffects() {
+  useCrashReportIdentity();
+  // Without `/me`, as after a failed request, orders must still arrive.
+  return useMe().data?.emailVerified === false ? null : <VerifiedSessionEffects />;
 }
