@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { DAY_MS, SECOND_MS } from '@/src/lib/duration';
 import { getServerTime } from '@/src/lib/server-clock';
@@ -6,9 +6,12 @@ import { useSelectionStore } from '@/src/stores/selection-store';
 
 import { useApi } from './api-context';
 import { getBody } from './client';
+import { useListCache } from './list-cache';
 import { queryKeys } from './query-keys';
 import type { Branch } from './schema';
 import { useWorkspace } from './workspaces';
+
+export type NewBranch = Pick<Branch, 'nameEn' | 'nameAr' | 'area' | 'addressText' | 'hours'>;
 
 const MIN_REFETCH_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -35,4 +38,16 @@ export function useSelectedBranch(): Branch | undefined {
   const branches = useBranches().data;
   const branchId = useSelectionStore((selection) => selection.branchId);
   return branches?.find((branch) => branch.id === branchId) ?? branches?.[0];
+}
+
+export function useCreateBranch() {
+  const api = useApi();
+  const { id } = useWorkspace();
+  const branchCache = useListCache<Branch>(queryKeys.branches(id));
+  return useMutation({
+    mutationFn: (body: NewBranch) => getBody(api.POST('/workspaces/{id}/branches', { params: { path: { id } }, body })),
+    onSuccess: branchCache.saveItem,
+    // A request that timed out may have created the branch.
+    onError: branchCache.refetch,
+  });
 }

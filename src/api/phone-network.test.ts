@@ -3,12 +3,13 @@ import '@/src/testing/native-network';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type Server, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { json } from 'node:stream/consumers';
+import { buffer, json } from 'node:stream/consumers';
 
 import { useSessionStore } from '@/src/stores/session-store';
 import { buildOrder } from '@/src/testing/factories';
 
 import { createApiClient, getBody, REQUEST_TIMEOUT_MS } from './client';
+import { uploadImage } from './media';
 import { openOrderStream, type OrderStreamHandlers } from './order-stream';
 
 jest.unmock('react-native-sse');
@@ -48,6 +49,32 @@ test('a write carries its token and an Arabic body in both directions', async ()
   const echo = await getBody(api.PATCH('/me', { body: { displayName: 'نورة' } }));
 
   expect(echo).toEqual({ body: { displayName: 'نورة' }, authorization: 'Bearer token' });
+});
+
+test('an upload sends the bytes of a file as the multipart field "file"', async () => {
+  const jpegBytes = Uint8Array.of(0xff, 0xd8, 0x00, 0xff, 0xd9);
+  // The members of expo-file-system's File that Expo's fetch reads. That class does not extend Blob either.
+  const file = { name: 'photo.jpg', type: 'image/jpeg', bytes: () => Promise.resolve(jpegBytes) } as unknown as Blob;
+  let received = { boundary: '', body: '' };
+  const { api } = await startServer((request, response) => {
+    void buffer(request).then((body) => {
+      const boundary = request.headers['content-type']?.replace('multipart/form-data; boundary=', '') ?? '';
+      received = { boundary, body: body.toString('latin1') };
+      sendJson(response, 201, { url: 'https://api.example.com/media/photo.jpg' });
+    });
+  });
+
+  await uploadImage(api, file);
+
+  expect(received.body.split('\r\n')).toEqual([
+    `--${received.boundary}`,
+    'content-disposition: form-data; name="file"; filename="photo.jpg"',
+    'content-type: image/jpeg',
+    '',
+    Buffer.from(jpegBytes).toString('latin1'),
+    `--${received.boundary}--`,
+    '',
+  ]);
 });
 
 test('a response without a body succeeds', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RoundButton } from './round-button';
 
-function navigateBack() {
+export function navigateBack() {
   // A screen opened by a deep link has no history.
   if (router.canGoBack()) router.back();
   else router.replace('/');

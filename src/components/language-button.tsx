@@ -6,8 +6,13 @@ import { getOtherLanguage, LANGUAGE_NAMES } from '@/src/lib/language';
 import { PillButton } from './pill-button';
 import { useSwitchLanguage } from './use-switch-language';
 
+interface LanguageButtonProps {
+  /** A switch restarts the app, so a form with a draft asks first. */
+  confirmSwitch?(switchLanguage: () => void): void;
+}
+
 /** Shows the other language in its own script, so that someone who cannot read the screen recognizes it. */
-export function LanguageButton() {
+export function LanguageButton({ confirmSwitch = (run) => run() }: LanguageButtonProps) {
   const { t } = useTranslation();
   const otherLanguage = getOtherLanguage(useLanguage());
   const switchLanguage = useSwitchLanguage();
@@ -18,7 +23,7 @@ export function LanguageButton() {
       icon="language-outline"
       label={label}
       accessibilityLabel={t('auth.switchLanguage', { language: label })}
-      onPress={() => switchLanguage(otherLanguage)}
+      onPress={() => confirmSwitch(() => switchLanguage(otherLanguage))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,8 @@ import { ConfirmSheet } from './confirm-sheet';
  */
 export function useDiscardGuard(isDirty: boolean) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // The screen's own `dispatch` adds its route as the `source`, and a parent navigator then ignores the action.
+  const navigation = useNavigationContainerRef();
   const [pendingAction, setPendingAction] = useState<{ run(): void } | null>(null);
   // A ref, because the navigation that follows `allowLeave` can start before the next render.
   const isLeaveAllowed = useRef(false);

@@ -4,6 +4,7 @@ import { createDeviceServices } from './create-device-services';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 jest.mock('@react-native-community/netinfo', () => ({ configure() {} }));
+jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }));
 jest.mock('@react-native-firebase/crashlytics', () => ({}));
 

@@ -17,6 +17,7 @@ import { useHeaderCollapse } from './header/use-header-collapse';
 import { DoneOrderList } from './list/done-order-list';
 import { OpenOrderList } from './list/open-order-list';
 import { OtherBranchLink } from './other-branch-link';
+import { SetupChecklist } from './setup-checklist';
 import { useRejectSheet } from './use-reject-sheet';
 import { WorkspaceBanner } from './workspace-banner';
 
@@ -49,6 +50,7 @@ export function BranchOrders({ branch }: { branch: Branch }) {
         <WorkspaceBanner />
         <BranchStateNote branch={branch} />
         <OtherBranchLink selectedBranchId={branch.id} onPress={showNewOrders} />
+        <SetupChecklist />
       </>
     ),
   };

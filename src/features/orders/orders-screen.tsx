@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useBranches, useSelectedBranch } from '@/src/api/branches';
+import { useWorkspace } from '@/src/api/workspaces';
 import { EmptyState } from '@/src/components/empty-state';
 import { OfflineBar } from '@/src/components/offline-bar';
 import { QueryFallback } from '@/src/components/query-fallback';
@@ -11,20 +13,29 @@ import { sizes, spacing } from '@/src/theme/spacing';
 import { BranchOrders } from './branch-orders';
 import { OrdersHeader } from './header/orders-header';
 import { TicketSkeleton } from './list/ticket-skeleton';
+import { SetupChecklist } from './setup-checklist';
 import { WorkspaceBanner } from './workspace-banner';
 
 function OrdersWithoutBranch() {
   const { t } = useTranslation();
   const branchesQuery = useBranches();
   const refreshControl = useRefreshControl(branchesQuery.refetch);
+  const isOwner = useWorkspace().role === 'owner';
+  const addBranchAction = { label: t('onboarding.addBranch'), onPress: () => router.push('/first-branch') };
 
   return (
     <>
       <OrdersHeader branch={undefined} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <WorkspaceBanner />
+        <SetupChecklist />
         {branchesQuery.data ? (
-          <EmptyState illustration="branch" title={t('orders.noBranch.title')} detail={t('orders.noBranch.detail')} />
+          <EmptyState
+            illustration="branch"
+            title={t('orders.noBranch.title')}
+            detail={t('orders.noBranch.detail')}
+            action={isOwner ? addBranchAction : undefined}
+          />
         ) : (
           <QueryFallback query={branchesQuery} skeleton={<TicketSkeleton />} />
         )}

@@ -1,0 +1,1 @@
+export { FirstBranchScreen as default } from '@/src/features/onboarding/first-branch-screen';

@@ -1,0 +1,1 @@
+export { RestaurantScreen as default } from '@/src/features/onboarding/restaurant-screen';

@@ -1,0 +1,94 @@
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { WorkspaceSetup } from '@/src/api/schema';
+import { useWorkspace, useWorkspaceSetup } from '@/src/api/workspaces';
+import { Banner } from '@/src/components/banner';
+import type { IconName } from '@/src/components/icon';
+import { ListSkeleton } from '@/src/components/list-skeleton';
+import { ProgressBar } from '@/src/components/progress-bar';
+import { Row } from '@/src/components/row';
+import { RowGroup } from '@/src/components/row-group';
+import { StatusPill } from '@/src/components/status-pill';
+import { Text } from '@/src/components/text';
+import { colors } from '@/src/theme/colors';
+import { radii, sizes, spacing } from '@/src/theme/spacing';
+
+interface SetupStep {
+  name: keyof WorkspaceSetup;
+  icon: IconName;
+  href?: Href;
+}
+
+function listSteps({ hasBranch }: WorkspaceSetup): SetupStep[] {
+  return [
+    { name: 'hasLogo', icon: 'image-outline', href: '/restaurant' },
+    { name: 'hasBranch', icon: 'storefront-outline', href: '/first-branch' },
+    { name: 'hasHours', icon: 'time-outline', href: hasBranch ? undefined : '/first-branch' },
+    { name: 'hasProduct', icon: 'fast-food-outline' },
+    // An invite assigns at least one branch.
+    { name: 'hasTeam', icon: 'people-outline', href: hasBranch ? '/team/invite' : undefined },
+  ];
+}
+
+function StepRow({ step: { name, icon, href }, isDone }: { step: SetupStep; isDone: boolean }) {
+  const { t } = useTranslation();
+  const title = t(`onboarding.checklist.steps.${name}`);
+  if (!isDone) return <Row title={title} icon={icon} onPress={href ? () => router.push(href) : undefined} />;
+  const pill = <StatusPill tone="success" label={t('onboarding.checklist.done')} />;
+  return <Row title={title} icon="checkmark" tone="success" trailing={pill} />;
+}
+
+function SetupSteps() {
+  const { t } = useTranslation();
+  const { data: setup, isLoading, isError, refetch } = useWorkspaceSetup();
+  // The steps are completed on other screens.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  if (isLoading) return <ListSkeleton />;
+  if (!setup) {
+    const action = { label: t('common.retry'), onPress: () => void refetch() };
+    return isError && <Banner tone="warning" title={t('onboarding.checklist.loadFailed')} action={action} />;
+  }
+
+  const steps = listSteps(setup);
+  const doneCount = steps.filter(({ name }) => setup[name]).length;
+  return (
+    <RowGroup>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="cardTitle" role="heading">
+            {t(doneCount === steps.length ? 'onboarding.checklist.completeTitle' : 'onboarding.checklist.title')}
+          </Text>
+          <Text variant="detail">{t('onboarding.checklist.progress', { done: doneCount, total: steps.length })}</Text>
+        </View>
+        <View style={styles.progress}>
+          <ProgressBar progress={doneCount / steps.length} color={colors.brand} trackColor={colors.deepCream} />
+        </View>
+      </View>
+      {steps.map((step) => (
+        <StepRow key={step.name} step={step} isDone={setup[step.name]} />
+      ))}
+    </RowGroup>
+  );
+}
+
+/** What the owner can prepare while the marketplace reviews the workspace. */
+export function SetupChecklist() {
+  const { status, role } = useWorkspace();
+  return status === 'pending_review' && role === 'owner' && <SetupSteps />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, padding: sizes.cardPadding },
+  titles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  progress: { overflow: 'hidden', borderRadius: radii.full },
+});
