@@ -34,7 +34,11 @@ export function InviteForm({ branches }: { branches: Branch[] }) {
   const createInvite = useCreateInvite();
   const form = useForm({
     resolver: zodResolver(createInviteSchema(t)),
-    defaultValues: { email: '', role: 'staff', branchIds: branches.length === 1 ? branches.map(({ id }) => id) : [] },
+    defaultValues: {
+      email: '',
+      role: 'staff' as const,
+      branchIds: branches.length === 1 ? branches.map(({ id }) => id) : [],
+    },
   });
   const { discardSheet, allowLeave } = useDiscardGuard(form.formState.isDirty);
   const { buttonProps, formError } = useFormSubmit(form, async (values) => {

@@ -26,7 +26,7 @@ export function MemberCard({ member }: { member: Membership }) {
             {member.email}
           </Text>
         )}
-        <Text variant="detail">{`${t(`common.roles.${member.role}`)} · ${t('team.member.joinedOn', { date })}`}</Text>
+        <Text variant="detail">{`${t(`common.roles.${member.role}`)} · ${t('team.member.addedOn', { date })}`}</Text>
       </View>
     </Card>
   );

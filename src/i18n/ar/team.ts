@@ -48,7 +48,7 @@ export const team = {
   },
   member: {
     title: 'عضو الفريق',
-    joinedOn: 'تاريخ الانضمام {{date}}',
+    addedOn: 'تاريخ الإضافة {{date}}',
     save: 'حفظ التغييرات',
     saved: 'تم حفظ التغييرات',
     readOnly: 'لا يمكنك تغيير دور هذا العضو أو فروعه.',

@@ -6,12 +6,12 @@ export const team = {
   allBranches: 'All branches',
   listSeparator: ', ',
   readOnly: 'These are the people at your branches. Only the owner or a manager can change the team.',
-  ownerOnly: { title: 'It is just you so far', detail: 'Invite managers and staff to handle orders with you.' },
+  ownerOnly: { title: 'It is just you so far', detail: 'Invite managers and staff to share the work.' },
   access: {
     role: 'Role',
     roleNotes: {
-      manager: 'Handles orders, edits the menu, and manages staff and opening hours at their branches.',
-      staff: 'Handles orders, verifies pickups and switches products on or off at their branches.',
+      manager: 'Edits the menu, and manages orders, staff and hours at their branches.',
+      staff: 'Handles orders, pickups and product availability at their branches.',
     },
     branches: 'Branches',
     branchesHint: 'They see orders from these branches only.',
@@ -33,7 +33,7 @@ export const team = {
     },
   },
   invites: {
-    empty: { title: 'No invitations waiting', detail: 'An invitation stays here until it is accepted or declined.' },
+    empty: { title: 'No invitations waiting', detail: 'An invitation stays here until it is answered.' },
     invitedAt: 'Invited {{time}}',
     resend: 'Resend',
     resendIn: 'Resend in {{seconds}} s',
@@ -48,7 +48,7 @@ export const team = {
   },
   member: {
     title: 'Team member',
-    joinedOn: 'Joined {{date}}',
+    addedOn: 'Added {{date}}',
     save: 'Save changes',
     saved: 'Changes saved',
     readOnly: 'You cannot change the role or branches of this member.',
@@ -60,7 +60,7 @@ export const team = {
     removed: '{{name}} was removed',
     missing: {
       title: 'This person is no longer on your team',
-      detail: 'They left, were removed, or moved to another branch.',
+      detail: 'They left, were removed, or changed branch.',
       action: 'Back to the team',
     },
   },
