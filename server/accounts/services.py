@@ -80,9 +80,10 @@ def register_device_token(*, session: Session, token: str, platform: str) -> Dev
 
 
 def delete_device_token(*, user: User, device_token_id: UUID) -> None:
-    deleted_count, _ = user.device_tokens.filter(id=device_token_id).delete()
-    if deleted_count == 0:
+    device_token = user.device_tokens.filter(id=device_token_id).first()
+    if device_token is None:
         raise NotFoundError
+    device_token.delete()
 
 
 @transaction.atomic

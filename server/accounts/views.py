@@ -38,7 +38,7 @@ class RegisterView(PublicView):
         """Create an unverified account in the language of Accept-Language. A taken address is 400 `fields.email`."""
         fields = validate_input(RegistrationSerializer, request.data)
         consume_rate_limit("registration_per_ip", subject=get_client_address(request))
-        session = registration.register_user(**fields, locale=translation.get_language())
+        session = registration.register_user(**fields, locale=translation.get_language_from_request(request))
         return _build_session_response(session, status=201)
 
 

@@ -72,7 +72,7 @@ MEDIA_ROOT: str = env.str("MEDIA_ROOT")
 # Accounts
 
 AUTH_USER_MODEL = "accounts.User"
-PASSWORD_HASHERS = ["django.contrib.auth.hashers.Argon2PasswordHasher"]
+PASSWORD_HASHERS = ["accounts.hashers.SingleThreadArgon2Hasher"]
 SESSION_LIFETIME = timedelta(days=30)
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": SESSION_LIFETIME}
 

@@ -14,7 +14,7 @@ from uploads.models import Upload
 FILE_SIZE_LIMIT_BYTES = 2_000_000
 
 
-def store_image(*, file: UploadedFile, uploader_id: UUID) -> str:
+def store_image(*, file: "UploadedFile[bytes]", uploader_id: UUID) -> str:
     """Return the storage name of the normalized image."""
     if (file.size or 0) >= FILE_SIZE_LIMIT_BYTES:
         raise BodyTooLargeError

@@ -2,6 +2,7 @@ import pytest
 
 from accounts.tests.factories import UserFactory
 from testing.clients import create_user_client
+from uploads.tests.images import upload_image
 
 
 def test_me_returns_profile():
@@ -14,6 +15,7 @@ def test_me_returns_profile():
         "photoUrl": "http://testserver/media/noora.jpg",
         "locale": "en",
         "emailVerified": True,
+        "verificationResendAt": None,
     }
 
 
@@ -35,3 +37,37 @@ def test_update_cannot_verify_email():
 @pytest.mark.parametrize("body", [{"displayName": " "}, {"displayName": "a" * 81}, {"locale": "fr"}])
 def test_invalid_update_names_field(staff_client, body):
     assert staff_client.patch("/me", body).json()["fields"].keys() == body.keys()
+
+
+def test_uploaded_image_becomes_photo(staff_client):
+    url = upload_image(staff_client).json()["url"]
+
+    assert staff_client.patch("/me", {"photoUrl": url}).json()["photoUrl"] == url
+
+
+@pytest.mark.parametrize(("body", "expected_photo"), [({"photoUrl": None}, ""), ({"locale": "ar"}, "noora.jpg")])
+def test_only_null_removes_photo(body, expected_photo):
+    user = UserFactory(photo="noora.jpg")
+
+    create_user_client(user).patch("/me", body)
+
+    user.refresh_from_db()
+    assert user.photo == expected_photo
+
+
+@pytest.mark.parametrize(
+    "url_template",
+    [
+        "https://example.com/media/{name}",
+        "http://testserver/media/../{name}",
+        "http://testserver/media/" + "0" * 32 + ".jpg",
+        "{name}",
+        "",
+    ],
+)
+def test_url_that_was_not_issued_is_refused(staff_client, url_template):
+    name = upload_image(staff_client).json()["url"].rpartition("/")[2]
+
+    response = staff_client.patch("/me", {"photoUrl": url_template.format(name=name)})
+
+    assert response.json()["fields"].keys() == {"photoUrl"}

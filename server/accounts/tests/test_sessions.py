@@ -2,16 +2,12 @@ from datetime import timedelta
 
 import jwt
 import pytest
-from rest_framework.test import APIClient
 
 from accounts.models import Session
 from accounts.tasks import clear_expired_sessions
 from accounts.tests.factories import PASSWORD, UserFactory
+from accounts.tests.requests import sign_in
 from testing.clients import create_token, create_token_client, create_user_client, get_outcome
-
-
-def sign_in(email, password=PASSWORD):
-    return APIClient().post("/auth/login", {"email": email, "password": password})
 
 
 def read_claims(token):

@@ -3,7 +3,7 @@
 {% block content %}
   <form method="post">
     <input type="hidden" name="code" value="{{ code }}">
-    <p class="note note-address" dir="ltr">{{ email }}</p>
+    <p class="address" dir="ltr">{{ email }}</p>
     <button class="button">{{ submit_label }}</button>
   </form>
 {% endblock %}
