@@ -39,3 +39,14 @@ def create_team(workspace: Workspace, branches: list[Branch]) -> list[Membership
         )
         for user, role, branch_ids in members
     ]
+
+
+def create_pending_invite(workspace: Workspace, branch: Branch) -> None:
+    Membership.objects.create(
+        workspace=workspace,
+        role=Role.STAFF,
+        branch_ids=[branch.id],
+        status=MembershipStatus.INVITED,
+        invite_email="yousef@example.com",
+        invited_by=workspace.owner,
+    )

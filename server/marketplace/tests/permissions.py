@@ -9,7 +9,13 @@ def prepare_intake(branch):
     return Call(data=body, headers={"Idempotency-Key": "key"})
 
 
+def prepare_suspension(branch):
+    return Call(id=branch.workspace_id, data={"status": "suspended"})
+
+
 ROWS = [
+    PermissionRow("GET", "/marketplace/workspaces", allow_marketplace(200)),
+    PermissionRow("PUT", "/marketplace/workspaces/{id}/status", allow_marketplace(200), prepare_suspension),
     PermissionRow("POST", "/marketplace/orders", allow_marketplace(201), prepare_intake),
     PermissionRow("GET", "/marketplace/orders/{id}", allow_marketplace(200), target_order),
     PermissionRow("POST", "/marketplace/orders/{id}/cancel", allow_marketplace(200), target_order),

@@ -1,6 +1,7 @@
 from orders.tests.factories import OrderFactory
 from orders.tests.requests import build_status_body
 from testing.permissions import Call, PermissionRow, allow_branch_members, allow_verified, allow_workspace_members
+from workspaces.tests.permissions import target_workspace
 
 
 def target_order(branch):
@@ -27,6 +28,7 @@ def prepare_verification(branch):
 
 
 ROWS = [
+    PermissionRow("GET", "/workspaces/{id}/setup", allow_workspace_members(200), target_workspace),
     PermissionRow("GET", "/orders", allow_verified(200)),
     PermissionRow("GET", "/orders", allow_workspace_members(200), filter_by_workspace),
     PermissionRow("GET", "/orders", allow_branch_members(200), filter_by_branch),

@@ -1,17 +1,15 @@
 """Streams are read from one server process while another process, or the test itself, writes."""
 
 import socket
-from uuid import uuid4
 
 import pytest
 from django.conf import settings
 
 from accounts.tests.factories import UserFactory
 from common.events import close_user_streams
-from marketplace.tests.requests import build_item, build_order_body
-from menu.tests.factories import ProductFactory
 from orders.tests.factories import OrderFactory
 from orders.tests.requests import build_status_body
+from orders.tests.streams import RECONNECT, place_order
 from testing.clients import create_token, get_outcome
 from testing.schema import assert_matches_component
 from testing.servers import RESPONSE_TIMEOUT_SECONDS, start_server
@@ -20,21 +18,10 @@ from workspaces.tests.factories import BranchFactory
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
-RECONNECT = ("reconnect", {})
-
 
 @pytest.fixture
 def token(staff):
     return create_token(staff)
-
-
-def place_order(server, branch):
-    body = build_order_body(branch, build_item(ProductFactory(workspace=branch.workspace)))
-    headers = {"Idempotency-Key": str(uuid4())}
-    response = server.request(
-        "POST", "/marketplace/orders", token=settings.MARKETPLACE_API_KEY, headers=headers, json=body
-    )
-    return response.json()["id"]
 
 
 def test_new_order_reaches_stream_in_another_process(servers, branch, token):

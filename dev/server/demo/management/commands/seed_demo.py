@@ -10,7 +10,7 @@ from demo.catalog import create_menu
 from demo.order_planner import FIRST_BRANCH_ORDERS, OTHER_BRANCH_ORDERS, OrderPlanner
 from demo.order_writer import create_orders
 from demo.restaurant import create_branches, create_workspace
-from demo.team import ACCOUNTS_BY_ROLE, create_login_user, create_team
+from demo.team import ACCOUNTS_BY_ROLE, create_login_user, create_pending_invite, create_team
 from menu.models import ProductUnavailability
 from workspaces.models import Role
 
@@ -29,6 +29,7 @@ class Command(BaseCommand):
         workspace = create_workspace(create_login_user(Role.OWNER))
         branches = create_branches(workspace)
         team = create_team(workspace, branches)
+        create_pending_invite(workspace, branches[0])
         create_menu(workspace)
         ProductUnavailability.objects.create(
             product=workspace.products.get(name_en=UNAVAILABLE_PRODUCT_NAME), branch=branches[0]
