@@ -44,6 +44,9 @@ test('the resend cooldown survives a restart', async ({ app }) => {
 test('verifying on the server’s page leads the app to Create workspace', async ({ app, context }) => {
   const account = await registerAccount(app);
   await app.open({ account });
+  // The screen reloads the account when it opens, which must precede the verification for the tap to be needed.
+  await app.getButton(app.t('auth.verify.check')).click();
+  await expect(app.getText(app.t('auth.verify.notVerified.title'))).toBeVisible();
   const link = await waitForMailLink(account.email, '/verify-email');
   const browserPage = await context.newPage();
   await browserPage.goto(link.href);

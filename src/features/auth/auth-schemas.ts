@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { createDisplayNameSchema } from '@/src/lib/display-name';
+
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
-const NAME_MAX_LENGTH = 80;
 
 function createEmailSchema(t: TFunction) {
   return z
@@ -25,11 +26,7 @@ export function createSignInSchema(t: TFunction) {
 
 export function createRegisterSchema(t: TFunction) {
   return z.object({
-    displayName: z
-      .string()
-      .trim()
-      .min(1, t('auth.nameRequired'))
-      .max(NAME_MAX_LENGTH, t('auth.nameTooLong', { max: NAME_MAX_LENGTH })),
+    displayName: createDisplayNameSchema(t),
     email: createEmailSchema(t),
     password: createNewPasswordSchema(t),
   });

@@ -33,7 +33,7 @@ export const auth = {
     check: 'I’ve verified',
     notVerified: {
       title: 'Not verified yet',
-      detail: 'Open the link in the e-mail first. It may be in your spam folder.',
+      detail: 'Open the link in the e-mail first. It may have gone to spam.',
     },
     checkFailed: 'We could not check your account',
     resend: 'Resend e-mail',
