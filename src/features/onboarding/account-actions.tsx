@@ -33,7 +33,7 @@ export function AccountActions({ confirmSignOut }: AccountActionsProps) {
           onPress={() => confirmSignOut(() => signOut.mutate())}
         />
         <TextLink
-          tone="neutral"
+          tone="error"
           label={t('onboarding.create.deleteAccount')}
           onPress={() => router.push('/delete-account')}
         />

@@ -152,3 +152,14 @@ test('a member who creates a workspace continues in the new one', async () => {
 
   expect(screen.getByText('Get ready for orders')).toBeOnTheScreen();
 });
+
+test('a back action that bypasses the button waits for Discard', async () => {
+  await openFormAsMember();
+  await fillRequiredFields();
+  act(() => router.back());
+  await advanceTime();
+
+  await pressButton('Discard');
+
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+});

@@ -44,16 +44,29 @@ function FirstBranchForm({ createBranch }: { createBranch(branch: NewBranch): Pr
     openOrders();
   });
 
+  const skipLink = (
+    <TextLink
+      label={t('onboarding.branch.skipShort')}
+      accessibilityLabel={t('onboarding.branch.skip')}
+      disabled={buttonProps.isBusy}
+      onPress={openOrders}
+    />
+  );
   const footer = (
     <>
       {formError && <Banner tone="error" title={formError} />}
       <Button label={t('onboarding.branch.submit')} {...buttonProps} />
-      <TextLink label={t('onboarding.branch.skip')} disabled={buttonProps.isBusy} onPress={openOrders} />
     </>
   );
 
   return (
-    <Screen title={t('onboarding.branch.title')} subtitle={restaurantName} hasBackButton footer={footer}>
+    <Screen
+      title={t('onboarding.branch.title')}
+      subtitle={restaurantName}
+      hasBackButton
+      action={skipLink}
+      footer={footer}
+    >
       <FormProvider {...form}>
         <FormCard
           icon="storefront-outline"

@@ -20,6 +20,7 @@ interface SetupStep {
   name: keyof WorkspaceSetup;
   icon: IconName;
   href?: Href;
+  isBranchMissing?: boolean;
 }
 
 function listSteps({ hasBranch }: WorkspaceSetup): SetupStep[] {
@@ -29,14 +30,21 @@ function listSteps({ hasBranch }: WorkspaceSetup): SetupStep[] {
     { name: 'hasHours', icon: 'time-outline', href: hasBranch ? undefined : '/first-branch' },
     { name: 'hasProduct', icon: 'fast-food-outline' },
     // An invite assigns at least one branch.
-    { name: 'hasTeam', icon: 'people-outline', href: hasBranch ? '/team/invite' : undefined },
+    {
+      name: 'hasTeam',
+      icon: 'people-outline',
+      href: hasBranch ? '/team/invite' : undefined,
+      isBranchMissing: !hasBranch,
+    },
   ];
 }
 
-function StepRow({ step: { name, icon, href }, isDone }: { step: SetupStep; isDone: boolean }) {
+function StepRow({ step: { name, icon, href, isBranchMissing }, isDone }: { step: SetupStep; isDone: boolean }) {
   const { t } = useTranslation();
   const title = t(`onboarding.checklist.steps.${name}`);
-  if (!isDone) return <Row title={title} icon={icon} onPress={href ? () => router.push(href) : undefined} />;
+  const detail = isBranchMissing ? t('onboarding.checklist.needsBranch') : undefined;
+  if (!isDone)
+    return <Row title={title} detail={detail} icon={icon} onPress={href ? () => router.push(href) : undefined} />;
   const pill = <StatusPill tone="success" label={t('onboarding.checklist.done')} />;
   return <Row title={title} icon="checkmark" tone="success" trailing={pill} />;
 }
