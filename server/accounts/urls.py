@@ -11,7 +11,6 @@ urlpatterns = [
     path("auth/login", views.LoginView.as_view()),
     path("auth/refresh", views.RefreshView.as_view()),
     path("auth/logout", views.LogoutView.as_view()),
-    path("me", views.MeView.as_view()),
     path("device-tokens", views.DeviceTokenListView.as_view()),
     path("device-tokens/<uuid:id>", views.DeviceTokenView.as_view()),
     path("verify-email", pages.VerifyEmailPageView.as_view()),

@@ -83,6 +83,7 @@ RATE_LIMITS = {
     "failed_sign_in": (10, timedelta(minutes=15)),
     "reset_mail_per_ip": (60, timedelta(hours=1)),
     "reset_mail": (5, timedelta(hours=1)),
+    "invite_mail": (200, timedelta(hours=1)),
     "upload": (300, timedelta(hours=1)),
 }
 

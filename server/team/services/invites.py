@@ -7,6 +7,7 @@ from django.utils import timezone
 from accounts.access import lock_user
 from accounts.models import User
 from common.errors import TooManyRequestsError
+from common.rate_limits import consume_rate_limit
 from mail.services import queue_mail
 from team.access import (
     filter_invites,
@@ -113,6 +114,7 @@ def _require_capacity(workspace_id: UUID) -> None:
 
 
 def _send_invite(invite: Membership, *, sender: User) -> None:
+    consume_rate_limit("invite_mail", subject=str(sender.id))
     invite.invite_sent_at = timezone.now()
     invite.save()
     recipient_locale = User.objects.filter(email=invite.invite_email).values_list("locale", flat=True).first()

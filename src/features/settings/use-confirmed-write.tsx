@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/src/components/confirm-sheet';
-import { showErrorToast } from '@/src/components/show-error-toast';
 import { showToast } from '@/src/components/show-toast';
-import { useIsOnline } from '@/src/lib/use-is-online';
+import { useActionSubmit } from '@/src/components/use-action-submit';
 
 interface ConfirmedWrite {
   title: string;
@@ -17,31 +16,23 @@ interface ConfirmedWrite {
 /** An irreversible write behind a confirmation sheet. */
 export function useConfirmedWrite({ write, successMessage, ...texts }: ConfirmedWrite) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const [phase, setPhase] = useState<'idle' | 'confirming' | 'writing'>('idle');
-
-  async function runWrite(): Promise<void> {
-    setPhase('writing');
-    try {
-      await write();
-      if (successMessage) showToast({ tone: 'success', title: successMessage });
-    } catch (error) {
-      showErrorToast(error);
-    }
-    setPhase('idle');
-  }
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { onPress, isBusy, disabled } = useActionSubmit(async () => {
+    await write().finally(() => setIsConfirming(false));
+    if (successMessage) showToast({ tone: 'success', title: successMessage });
+  });
 
   const confirmationSheet = (
     <ConfirmSheet
       {...texts}
-      isVisible={phase !== 'idle'}
+      isVisible={isConfirming}
       cancelLabel={t('common.cancel')}
       isDestructive
-      isBusy={phase === 'writing'}
-      isConfirmDisabled={!isOnline}
-      onConfirm={() => void runWrite()}
-      onClose={() => setPhase('idle')}
+      isBusy={isBusy}
+      isConfirmDisabled={disabled}
+      onConfirm={onPress}
+      onClose={() => setIsConfirming(false)}
     />
   );
-  return { confirmationSheet, requestConfirmation: () => setPhase('confirming'), isOnline };
+  return { confirmationSheet, requestConfirmation: () => setIsConfirming(true), isOnline: !disabled };
 }
