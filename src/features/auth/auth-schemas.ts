@@ -2,16 +2,12 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
 import { createDisplayNameSchema } from '@/src/lib/display-name';
+import { createEmailSchema } from '@/src/lib/email';
+
+import { createDisplayNameSchema } from '@/src/lib/display-name';
 
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
-
-function createEmailSchema(t: TFunction) {
-  return z
-    .string()
-    .trim()
-    .pipe(z.email(t('auth.emailInvalid')));
-}
 
 function createNewPasswordSchema(t: TFunction) {
   return z

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { Branch } from '@/src/api/schema';
 import { useCreateInvite } from '@/src/api/team';
@@ -14,6 +13,7 @@ import { Screen } from '@/src/components/screen';
 import { showToast } from '@/src/components/show-toast';
 import { useDiscardGuard } from '@/src/components/use-discard-guard';
 import { useFormSubmit } from '@/src/components/use-form-submit';
+import { createEmailSchema } from '@/src/lib/email';
 import { isolateLtr } from '@/src/lib/bidi';
 
 import { BranchesField, RoleField } from './access-fields';
@@ -22,10 +22,7 @@ import { returnToTeam } from './team-navigation';
 
 function createInviteSchema(t: TFunction) {
   return createAccessSchema(t).extend({
-    email: z
-      .string()
-      .trim()
-      .pipe(z.email(t('team.invite.emailInvalid'))),
+    email: createEmailSchema(t),
   });
 }
 

@@ -23,7 +23,6 @@ export const team = {
     person: 'Who is joining',
     email: 'E-mail',
     emailHint: 'They sign in or register with this address to accept.',
-    emailInvalid: 'Enter a valid e-mail address',
     send: 'Send invitation',
     sent: 'Invitation sent',
     noBranch: {
