@@ -257,6 +257,74 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateBranch
+      description: Edit a branch. For the owner and the branch's managers.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - branches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BranchUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: archiveBranch
+      description: Archive the branch permanently. Owner only. Fails with 409 `last_branch`
+        or `has_open_orders`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - branches
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /device-tokens:
     post:
       operationId: registerDeviceToken
@@ -1678,6 +1746,50 @@ components:
       - closed
       - paused
       type: string
+    BranchUpdateRequest:
+      type: object
+      description: An omitted field keeps its value. `hours` replaces the whole week,
+        and `hoursOverrides` the whole list.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        area:
+          type: string
+          maxLength: 80
+        addressText:
+          type: string
+          maxLength: 500
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 180
+          minimum: -180
+        hours:
+          $ref: '#/components/schemas/WeeklyHoursRequest'
+        hoursOverrides:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursOverrideRequest'
+          maxItems: 50
+        prepMinutes:
+          type: integer
+          maximum: 180
+          minimum: 1
+        pickupPaused:
+          type: boolean
     DayHours:
       type: object
       description: Qatar clock times. A `close` at or before `open` falls on the next
@@ -1873,7 +1985,7 @@ components:
             type: string
             format: uuid
           description: Only the branches that the caller may access. Empty for the
-            owner, who has all.
+            owner, who has all, and for a member whose last branch was archived.
         canEdit:
           type: boolean
           description: Whether the caller may change or remove it.
@@ -2120,7 +2232,7 @@ components:
             type: string
             format: uuid
           description: Only the branches that the caller may access. Empty for the
-            owner, who has all.
+            owner, who has all, and for a member whose last branch was archived.
         canEdit:
           type: boolean
           description: Whether the caller may change or remove it.

@@ -6,15 +6,40 @@ from django.utils import timezone
 from accounts.access import lock_user
 from accounts.models import User
 from accounts.services import anonymize_user
-from closure.errors import HasOpenOrdersError, OwnsWorkspaceError
+from closure.errors import BranchHasOpenOrdersError, HasOpenOrdersError, LastBranchError, OwnsWorkspaceError
+from common.errors import PermissionDeniedError
 from orders.models import IS_OPEN
 from team.access import filter_invites, filter_members
 from team.events import publish_access_change
+from team.services.assignments import remove_branch_assignments
 from team.services.invites import delete_invites
 from team.services.members import end_membership
-from workspaces.access import filter_active_memberships, lock_workspace_for_owner
-from workspaces.models import Workspace, WorkspaceStatus
+from workspaces.access import (
+    filter_accessible_branches,
+    filter_active_memberships,
+    lock_branch_for_member,
+    lock_workspace_for_owner,
+)
+from workspaces.events import Resource, publish_resource_change
+from workspaces.models import Role, Workspace, WorkspaceStatus
 from workspaces.selectors import find_owned_workspace
+
+
+@transaction.atomic
+def archive_branch(*, user: User, branch_id: UUID) -> None:
+    """Permanent. The branch remains as a row, for its past orders."""
+    # The workspace's lock keeps the branch count valid, and the branch's lock keeps intake out.
+    membership, branch = lock_branch_for_member(user=user, branch_id=branch_id)
+    if membership.role != Role.OWNER:
+        raise PermissionDeniedError
+    if not filter_accessible_branches([membership]).exclude(id=branch.id).exists():
+        raise LastBranchError
+    if branch.orders.filter(IS_OPEN).exists():
+        raise BranchHasOpenOrdersError
+    branch.archived = True
+    branch.save(update_fields=["archived"])
+    publish_resource_change(workspace_id=branch.workspace_id, resource=Resource.BRANCHES)
+    remove_branch_assignments(branch)
 
 
 @transaction.atomic

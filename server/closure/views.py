@@ -1,4 +1,4 @@
-"""Adds DELETE to two resources whose other methods belong to lower packages."""
+"""Adds DELETE to the resources whose other methods belong to lower packages."""
 
 from uuid import UUID
 
@@ -8,7 +8,7 @@ from rest_framework.response import Response
 from accounts.authentication import AuthenticatedRequest
 from accounts.views import MeView
 from closure import services
-from workspaces.views import WorkspaceView
+from workspaces.views import BranchView, WorkspaceView
 
 
 class DeletableMeView(MeView):
@@ -24,4 +24,12 @@ class ClosableWorkspaceView(WorkspaceView):
     def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Close the workspace permanently. While orders are open it is 409 `has_open_orders`."""
         services.close_workspace(user=request.user, workspace_id=id)
+        return Response(status=204)
+
+
+class ArchivableBranchView(BranchView):
+    @extend_schema(operation_id="archiveBranch", responses={204: None})
+    def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Archive the branch permanently. Owner only. Fails with 409 `last_branch` or `has_open_orders`."""
+        services.archive_branch(user=request.user, branch_id=id)
         return Response(status=204)

@@ -17,12 +17,17 @@ def list_hidden_branch_ids(caller: Membership, target: Membership) -> list[UUID]
 
 
 def can_view(caller: Membership, target: Membership) -> bool:
-    return target.role == Role.OWNER or bool(list_shared_branch_ids(caller, target))
+    """A member without a branch is visible only to the owner and to that member."""
+    if Role.OWNER in (caller.role, target.role) or target.id == caller.id:
+        return True
+    return bool(list_shared_branch_ids(caller, target))
 
 
 def build_visibility_filter(caller: Membership) -> Q:
     """`can_view` as a query condition."""
-    return Q() if caller.role == Role.OWNER else Q(role=Role.OWNER) | Q(branch_ids__overlap=caller.branch_ids)
+    if caller.role == Role.OWNER:
+        return Q()
+    return Q(role=Role.OWNER) | Q(id=caller.id) | Q(branch_ids__overlap=caller.branch_ids)
 
 
 def can_manage_role(caller: Membership, role: str) -> bool:

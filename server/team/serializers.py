@@ -38,7 +38,8 @@ class TeamEntrySerializer(Serializer):
     branchIds = serializers.ListField(
         source="branch_ids",
         child=serializers.UUIDField(),
-        help_text="Only the branches that the caller may access. Empty for the owner, who has all.",
+        help_text="Only the branches that the caller may access. Empty for the owner, who has all, "
+        "and for a member whose last branch was archived.",
     )
     canEdit = serializers.BooleanField(source="can_edit", help_text="Whether the caller may change or remove it.")
     createdAt = InstantField(source="target.created_at")

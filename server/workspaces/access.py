@@ -34,7 +34,7 @@ def get_membership(*, user: User, workspace_id: UUID) -> Membership:
 
 
 def lock_workspace(workspace_id: UUID) -> Workspace:
-    """Lock an open workspace without authorization. Every write to its profile or team holds this lock.
+    """Lock an open workspace without authorization. Every write to its profile, branches or team holds it.
 
     Lock order: user, workspaces by id, branches by id.
     """
@@ -69,11 +69,18 @@ def require_branch_access(*, user: User, workspace_id: UUID, branch_id: UUID) ->
 
 
 def get_branch_for_user(*, user: User, branch_id: UUID) -> Branch:
-    branch = Branch.objects.filter(id=branch_id, archived=False).first()
-    if branch is None:
-        raise NotFoundError
+    branch = _get_branch(Branch.objects.all(), branch_id)
     require_branch_access(user=user, workspace_id=branch.workspace_id, branch_id=branch.id)
     return branch
+
+
+def lock_branch_for_member(*, user: User, branch_id: UUID) -> tuple[Membership, Branch]:
+    """Lock the workspace and then the branch. Intake holds the same branch lock until it commits."""
+    workspace_id = _get_branch(Branch.objects.all(), branch_id).workspace_id
+    membership = lock_workspace_for_member(user=user, workspace_id=workspace_id)
+    if not membership.can_access_branch(branch_id):
+        raise PermissionDeniedError
+    return membership, _get_branch(Branch.objects.select_for_update(no_key=True), branch_id)
 
 
 def filter_accessible_branches(memberships: list[Membership]) -> QuerySet[Branch]:
@@ -91,6 +98,13 @@ def list_branch_scopes(*, user: User, workspace_id: UUID | None, branch_id: UUID
     if workspace_id:
         return _list_membership_scopes(get_membership(user=user, workspace_id=workspace_id))
     return [scope for membership in filter_active_memberships(user) for scope in _list_membership_scopes(membership)]
+
+
+def _get_branch(branches: QuerySet[Branch], branch_id: UUID) -> Branch:
+    try:
+        return branches.get(id=branch_id, archived=False)
+    except Branch.DoesNotExist as error:
+        raise NotFoundError from error
 
 
 def _get_branch_scope(*, user: User, workspace_id: UUID | None, branch_id: UUID) -> BranchScope:

@@ -36,7 +36,7 @@ class AlreadyOwnerError(ApiError):
 
 class BranchLimitError(ApiError):
     status_code = 409
-    code = "branch_limit_reached"
+    code = "limit_reached"
     message = Message(
         en=f"A restaurant can have up to {MAX_BRANCH_COUNT} branches.",
         ar=f"الحد الأقصى لعدد فروع المطعم هو {MAX_BRANCH_COUNT}.",

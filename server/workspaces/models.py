@@ -94,6 +94,7 @@ class Membership(UuidModel):
     user = models.ForeignKey(User, models.PROTECT, null=True, blank=True, related_name="memberships")
     role = models.CharField(max_length=16, choices=Role)
     # Branches are archived, never deleted, so these ids stay valid without a foreign key.
+    # Empty for the owner, and for a member whose last branch was archived.
     branch_ids = ArrayField(models.UUIDField(), default=list, blank=True)
     status = models.CharField(max_length=16, choices=MembershipStatus)
     invite_email = models.EmailField(blank=True, default="", db_index=True)
@@ -118,9 +119,7 @@ class Membership(UuidModel):
                 name="membership_owner_is_active_and_unassigned",
                 condition=~Q(role="owner") | Q(status="active", branch_ids=[]),
             ),
-            models.CheckConstraint(
-                name="membership_has_branch", condition=Q(role="owner") | Q(status="removed") | ~Q(branch_ids=[])
-            ),
+            models.CheckConstraint(name="membership_invite_has_branch", condition=~Q(status="invited", branch_ids=[])),
             models.CheckConstraint(
                 name="membership_active_has_user", condition=~Q(status="active") | Q(user__isnull=False)
             ),

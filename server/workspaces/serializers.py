@@ -5,7 +5,7 @@ from rest_framework import serializers
 from common.models import NAME_MAX_LENGTH, TEXT_MAX_LENGTH
 from common.serializers import InstantField, Serializer
 from uploads.serializers import MediaUrlField, MediaUrlInputField
-from workspaces.errors import INCOMPLETE_PIN, NAME_REQUIRED
+from workspaces.errors import NAME_REQUIRED
 from workspaces.fields import CoordinateField, QatarPhoneField
 from workspaces.hours import BranchOpenState
 from workspaces.hours_serializers import (
@@ -78,8 +78,8 @@ class NewWorkspaceSerializer(WorkspaceUpdateSerializer, RequiredNameInputSeriali
     phone = QatarPhoneField()
 
 
-class NewBranchSerializer(RequiredNameInputSerializer):
-    """Needs a name in at least one language. Without `hours` the branch is closed every day."""
+class BranchUpdateSerializer(NamesInputSerializer):
+    """An omitted field keeps its value. `hours` replaces the whole week, and `hoursOverrides` the whole list."""
 
     area = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, required=False)
     addressText = serializers.CharField(
@@ -100,7 +100,6 @@ class NewBranchSerializer(RequiredNameInputSerializer):
     )
     pickupPaused = serializers.BooleanField(source="pickup_paused", required=False)
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        if (attrs.get("lat") is None) != (attrs.get("lng") is None):
-            raise serializers.ValidationError({"lat" if attrs.get("lat") is None else "lng": str(INCOMPLETE_PIN)})
-        return super().validate(attrs)
+
+class NewBranchSerializer(BranchUpdateSerializer, RequiredNameInputSerializer):
+    """Needs a name in at least one language. Without `hours` the branch is closed every day."""

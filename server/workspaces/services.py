@@ -7,10 +7,11 @@ from django.db import transaction
 
 from accounts.access import lock_user, require_verified_email
 from accounts.models import User
+from common.errors import PermissionDeniedError
 from common.events import close_user_streams
 from mail.services import queue_mail
-from workspaces.access import lock_workspace, lock_workspace_for_owner
-from workspaces.errors import NAME_REQUIRED, AlreadyOwnerError, BranchLimitError, FieldError
+from workspaces.access import lock_branch_for_member, lock_workspace, lock_workspace_for_owner
+from workspaces.errors import INCOMPLETE_PIN, NAME_REQUIRED, AlreadyOwnerError, BranchLimitError, FieldError
 from workspaces.events import Resource, publish_resource_change
 from workspaces.limits import MAX_BRANCH_COUNT
 from workspaces.mails import build_status_mail
@@ -37,10 +38,7 @@ def create_workspace(*, user: User, values: dict[str, Any]) -> Membership:
 def update_workspace(*, user: User, workspace_id: UUID, changes: dict[str, Any]) -> Membership:
     membership = lock_workspace_for_owner(user=user, workspace_id=workspace_id)
     workspace = membership.workspace
-    for field_name, value in changes.items():
-        setattr(workspace, field_name, value)
-    if not (workspace.name_en or workspace.name_ar):
-        raise FieldError("nameEn", NAME_REQUIRED)
+    _apply_changes(workspace, changes)
     workspace.save(update_fields=changes.keys())
     publish_resource_change(workspace_id=workspace_id, resource=Resource.WORKSPACE)
     return membership
@@ -64,11 +62,38 @@ def create_branch(*, user: User, workspace_id: UUID, values: dict[str, Any]) -> 
     workspace = lock_workspace_for_owner(user=user, workspace_id=workspace_id).workspace
     if workspace.branches.filter(archived=False).count() >= MAX_BRANCH_COUNT:
         raise BranchLimitError
-    branch = Branch.objects.create(workspace=workspace, code_prefix=_choose_code_prefix(workspace), **values)
+    branch = Branch(workspace=workspace, code_prefix=_choose_code_prefix(workspace), **values)
+    _validate_pin(branch)
+    branch.save()
     # A stream subscribes to the branches that exist when it opens.
     close_user_streams(user_id=user.id)
     publish_resource_change(workspace_id=workspace_id, resource=Resource.BRANCHES)
     return branch
+
+
+@transaction.atomic
+def update_branch(*, user: User, branch_id: UUID, changes: dict[str, Any]) -> Branch:
+    membership, branch = lock_branch_for_member(user=user, branch_id=branch_id)
+    if membership.role == Role.STAFF:
+        raise PermissionDeniedError
+    _apply_changes(branch, changes)
+    _validate_pin(branch)
+    branch.save(update_fields=changes.keys())
+    publish_resource_change(workspace_id=branch.workspace_id, resource=Resource.BRANCHES)
+    return branch
+
+
+def _apply_changes(record: Workspace | Branch, changes: dict[str, Any]) -> None:
+    """Set `changes` without saving. The name rule depends on the stored name in the other language."""
+    for field_name, value in changes.items():
+        setattr(record, field_name, value)
+    if not (record.name_en or record.name_ar):
+        raise FieldError("nameEn", NAME_REQUIRED)
+
+
+def _validate_pin(branch: Branch) -> None:
+    if (branch.lat is None) != (branch.lng is None):
+        raise FieldError("lat" if branch.lat is None else "lng", INCOMPLETE_PIN)
 
 
 def _choose_code_prefix(workspace: Workspace) -> str:

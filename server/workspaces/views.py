@@ -8,8 +8,10 @@ from rest_framework.views import APIView
 from accounts.authentication import AuthenticatedRequest
 from common.serializers import validate_input
 from workspaces import access, selectors, services
+from workspaces.models import Branch
 from workspaces.serializers import (
     BranchSerializer,
+    BranchUpdateSerializer,
     NewBranchSerializer,
     NewWorkspaceSerializer,
     WorkspaceSerializer,
@@ -57,11 +59,20 @@ class BranchListView(APIView):
         """Add a branch. Owner only."""
         values = validate_input(NewBranchSerializer, request.data)
         branch = services.create_branch(user=request.user, workspace_id=id, values=values)
-        return Response(BranchSerializer(selectors.compute_branch_state(branch, timezone.now())).data, status=201)
+        return _build_branch_response(branch, status=201)
 
 
 class BranchView(APIView):
     @extend_schema(operation_id="getBranch", responses=BranchSerializer)
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
-        branch = access.get_branch_for_user(user=request.user, branch_id=id)
-        return Response(BranchSerializer(selectors.compute_branch_state(branch, timezone.now())).data)
+        return _build_branch_response(access.get_branch_for_user(user=request.user, branch_id=id))
+
+    @extend_schema(operation_id="updateBranch", request=BranchUpdateSerializer, responses=BranchSerializer)
+    def patch(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Edit a branch. For the owner and the branch's managers."""
+        changes = validate_input(BranchUpdateSerializer, request.data)
+        return _build_branch_response(services.update_branch(user=request.user, branch_id=id, changes=changes))
+
+
+def _build_branch_response(branch: Branch, status: int = 200) -> Response:
+    return Response(BranchSerializer(selectors.compute_branch_state(branch, timezone.now())).data, status=status)

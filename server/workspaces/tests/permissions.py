@@ -21,4 +21,10 @@ ROWS = [
     PermissionRow("PATCH", "/workspaces/{id}", allow_owner(200), prepare_named_write),
     PermissionRow("POST", "/workspaces/{id}/branches", allow_owner(201), prepare_named_write),
     PermissionRow("GET", "/branches/{id}", allow_branch_members(200), lambda branch: Call(id=branch.id)),
+    PermissionRow(
+        "PATCH",
+        "/branches/{id}",
+        allow_branch_members(200) | {"staff": 403},
+        lambda branch: Call(id=branch.id, data={"pickupPaused": True}),
+    ),
 ]

@@ -121,7 +121,7 @@ def test_prefix_after_archived_z_is_aa(create_branch, branch):
 def test_hundredth_branch_is_the_last(create_branch, branch):
     fill_workspace(branch.workspace, 99)
 
-    assert [get_outcome(create_branch()) for _ in range(2)] == [(201, None), (409, "branch_limit_reached")]
+    assert [get_outcome(create_branch()) for _ in range(2)] == [(201, None), (409, "limit_reached")]
 
 
 @pytest.mark.django_db(transaction=True)
