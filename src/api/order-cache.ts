@@ -3,7 +3,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { isOrderOpen } from '@/src/lib/order-status';
 
 import { queryKeys } from './query-keys';
-import type { Order, OrderPage } from './schema';
+import type { Order, OrderPage, Product } from './schema';
 
 /**
  * Keyed by id, so that a change leaves the identity of every other order intact. An order that closes stays until
@@ -30,6 +30,15 @@ export function mergeFetchedOrders(fetched: Order[], cacheAtStart: OrdersById, c
   return merged;
 }
 
+/** Accepting an order changes the remaining count of its products that have a daily limit. */
+function refetchLimitedProducts(queryClient: QueryClient, { workspaceId, items }: Order): void {
+  const queryKey = queryKeys.products(workspaceId);
+  const hasLimitedProduct = queryClient
+    .getQueryData<Product[]>(queryKey)
+    ?.some(({ id, dailyLimit }) => dailyLimit !== null && items.some(({ productId }) => productId === id));
+  if (hasLimitedProduct) void queryClient.invalidateQueries({ queryKey });
+}
+
 /** Applies an order from an event or a response to every query that shows it. */
 export function storeOrder(queryClient: QueryClient, order: Order): void {
   const cached = getCachedOpenOrders(queryClient)[order.id];
@@ -38,6 +47,7 @@ export function storeOrder(queryClient: QueryClient, order: Order): void {
   queryClient.setQueryData<OrdersById>(queryKeys.openOrders, (orders) => ({ ...orders, [order.id]: order }));
   queryClient.setQueryData<Order>(queryKeys.order(order.id), (detail) => detail && getNewerOrder(detail, order));
   void queryClient.invalidateQueries({ queryKey: queryKeys.orderHistory(order.id) });
+  if (order.status === 'accepted') refetchLimitedProducts(queryClient, order);
   if (!cached || !isOrderOpen(order)) void queryClient.invalidateQueries({ queryKey: queryKeys.orderSummaries });
   if (!isOrderOpen(order)) void queryClient.invalidateQueries({ queryKey: queryKeys.doneOrderLists });
 }

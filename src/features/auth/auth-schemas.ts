@@ -4,8 +4,6 @@ import { z } from 'zod';
 import { createDisplayNameSchema } from '@/src/lib/display-name';
 import { createEmailSchema } from '@/src/lib/email';
 
-import { createDisplayNameSchema } from '@/src/lib/display-name';
-
 export const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
 

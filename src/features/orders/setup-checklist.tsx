@@ -3,7 +3,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { WorkspaceSetup } from '@/src/api/schema';
+import { useSelectedBranch } from '@/src/api/branches';
+import type { Branch, WorkspaceSetup } from '@/src/api/schema';
 import { useWorkspace, useWorkspaceSetup } from '@/src/api/workspaces';
 import { Banner } from '@/src/components/banner';
 import type { IconName } from '@/src/components/icon';
@@ -23,17 +24,17 @@ interface SetupStep {
   isBranchMissing?: boolean;
 }
 
-function listSteps({ hasBranch }: WorkspaceSetup): SetupStep[] {
+function listSteps(branch: Branch | undefined): SetupStep[] {
   return [
     { name: 'hasLogo', icon: 'image-outline', href: '/restaurant' },
     { name: 'hasBranch', icon: 'storefront-outline', href: '/first-branch' },
-    { name: 'hasHours', icon: 'time-outline', href: hasBranch ? undefined : '/first-branch' },
-    { name: 'hasProduct', icon: 'fast-food-outline' },
+    { name: 'hasHours', icon: 'time-outline', href: branch ? `/branches/${branch.id}?section=hours` : '/first-branch' },
+    { name: 'hasProduct', icon: 'fast-food-outline', href: '/menu' },
     // An invite assigns at least one branch.
     {
       name: 'hasTeam',
       icon: 'people-outline',
-      href: hasBranch ? '/team/invite' : undefined,
+      href: branch && '/team/invite',
       isBranchMissing: !hasBranch,
     },
   ];
@@ -51,6 +52,7 @@ function StepRow({ step: { name, icon, href, isBranchMissing }, isDone }: { step
 
 function SetupSteps() {
   const { t } = useTranslation();
+  const branch = useSelectedBranch();
   const { data: setup, isLoading, isError, refetch } = useWorkspaceSetup();
   // The steps are completed on other screens.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -61,7 +63,7 @@ function SetupSteps() {
     return isError && <Banner tone="warning" title={t('onboarding.checklist.loadFailed')} action={action} />;
   }
 
-  const steps = listSteps(setup);
+  const steps = listSteps(branch);
   const doneCount = steps.filter(({ name }) => setup[name]).length;
   return (
     <RowGroup>

@@ -19,7 +19,7 @@ export const common = {
     detail: 'لم تعد ضمن فريق العمل، أو أن المطعم أُغلق. حُذفت طلباته من هذا الجهاز.',
   },
   crash: { title: 'حدث خطأ ما', detail: 'طلباتك محفوظة. أعد المحاولة للمتابعة.' },
-  tabs: { orders: 'الطلبات', team: 'فريق العمل', settings: 'الإعدادات' },
+  tabs: { orders: 'الطلبات', menu: 'القائمة', branches: 'الفروع', team: 'فريق العمل', settings: 'الإعدادات' },
   roles: { owner: 'المالك', manager: 'المدير', staff: 'موظف' },
   workspaceStatus: { pending_review: 'قيد المراجعة', active: 'نشط', suspended: 'موقوف' },
   branchState: { open: 'مفتوح', closed: 'مغلق', paused: 'متوقف مؤقتًا' },

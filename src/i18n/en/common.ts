@@ -19,7 +19,7 @@ export const common = {
     detail: 'You are no longer on its team, or the restaurant was closed. Its orders were deleted from this device.',
   },
   crash: { title: 'Something went wrong', detail: 'Your orders are safe. Try again to continue.' },
-  tabs: { orders: 'Orders', team: 'Team', settings: 'Settings' },
+  tabs: { orders: 'Orders', menu: 'Menu', branches: 'Branches', team: 'Team', settings: 'Settings' },
   roles: { owner: 'Owner', manager: 'Manager', staff: 'Staff' },
   workspaceStatus: { pending_review: 'Pending review', active: 'Active', suspended: 'Suspended' },
   branchState: { open: 'Open', closed: 'Closed', paused: 'Paused' },
