@@ -325,6 +325,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /categories/{id}:
+    get:
+      operationId: getCategory
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateCategory
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CategoryUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteCategory
+      description: Fails with 409 `category_not_empty`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - categories
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /device-tokens:
     post:
       operationId: registerDeviceToken
@@ -552,6 +651,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Invite'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /marketplace/branches:
+    get:
+      operationId: listMarketplaceBranches
+      description: List the branches of active restaurants, oldest first. Archived
+        branches are omitted.
+      tags:
+      - marketplace
+      security:
+      - marketplaceKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/MarketplaceBranch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /marketplace/branches/{id}/menu:
+    get:
+      operationId: getMarketplaceMenu
+      description: List what can be ordered now. `categories` is empty while `branch.earliestPickupAt`
+        is null.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - marketplace
+      security:
+      - marketplaceKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarketplaceMenu'
           description: ''
         4XX:
           description: The request was refused; `code` gives the reason.
@@ -1221,6 +1385,244 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /products/{id}:
+    get:
+      operationId: getProduct
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateProduct
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteProduct
+      description: Take the product off the menu. Existing orders do not change.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /products/{id}/availability:
+    put:
+      operationId: setProductAvailability
+      description: Switch the product on or off at one of the caller's branches. Staff
+        may do this too.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - products
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AvailabilityUpdateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /variant-groups/{id}:
+    get:
+      operationId: getVariantGroup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - variant-groups
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VariantGroup'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    patch:
+      operationId: updateVariantGroup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - variant-groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VariantGroupUpdateRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VariantGroup'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: deleteVariantGroup
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - variant-groups
+      security:
+      - sessionToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workspaces:
     get:
       operationId: listWorkspaces
@@ -1457,6 +1859,122 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/categories:
+    get:
+      operationId: listCategories
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createCategory
+      description: Add a category at the end of the menu. Fails with 409 `limit_reached`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewCategoryRequest'
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/categories/order:
+    put:
+      operationId: reorderCategories
+      description: Fails with 409 `categories_changed` unless `ids` lists each current
+        category once.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CategoryOrderRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Category'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workspaces/{id}/invites:
     get:
       operationId: listWorkspaceInvites
@@ -1556,6 +2074,81 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/products:
+    get:
+      operationId: listProducts
+      description: List the products by category, then oldest first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    post:
+      operationId: createProduct
+      description: Add a product with its variant groups. Fails with 409 `limit_reached`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewProductRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
           description: ''
         4XX:
           description: The request was refused; `code` gives the reason.
@@ -1673,6 +2266,34 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    AvailabilityChangeRequest:
+      type: object
+      properties:
+        branchId:
+          type: string
+          format: uuid
+        available:
+          type: boolean
+      required:
+      - available
+      - branchId
+    AvailabilityUpdateRequest:
+      type: object
+      properties:
+        branchId:
+          type: string
+          format: uuid
+        available:
+          type: boolean
+        unavailableUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: When the product becomes available by itself.
+      required:
+      - available
+      - branchId
     Branch:
       type: object
       properties:
@@ -1790,6 +2411,48 @@ components:
           minimum: 1
         pickupPaused:
           type: boolean
+    Category:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        workspaceId:
+          type: string
+          format: uuid
+        sortIndex:
+          type: integer
+      required:
+      - id
+      - nameAr
+      - nameEn
+      - sortIndex
+      - workspaceId
+    CategoryOrderRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+      required:
+      - ids
+    CategoryUpdateRequest:
+      type: object
+      description: At least one name must remain.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
     DayHours:
       type: object
       description: Qatar clock times. A `close` at or before `open` falls on the next
@@ -2082,6 +2745,115 @@ components:
           minLength: 1
       required:
       - code
+    MarketplaceBranch:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        area:
+          type: string
+        addressText:
+          type: string
+        lat:
+          type:
+          - number
+          - 'null'
+          format: double
+        lng:
+          type:
+          - number
+          - 'null'
+          format: double
+        hours:
+          $ref: '#/components/schemas/WeeklyHours'
+        hoursOverrides:
+          type: array
+          items:
+            $ref: '#/components/schemas/HoursOverride'
+        prepMinutes:
+          type: integer
+        pickupPaused:
+          type: boolean
+        openState:
+          $ref: '#/components/schemas/BranchOpenState'
+        nextOpeningAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set only while closed.
+        openStateChangesAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: When `openState` next changes by the clock.
+        restaurant:
+          $ref: '#/components/schemas/MarketplaceRestaurant'
+        earliestPickupAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Null while the branch is paused, or closed for the next 12
+            hours.
+      required:
+      - addressText
+      - area
+      - earliestPickupAt
+      - hours
+      - hoursOverrides
+      - id
+      - lat
+      - lng
+      - nameAr
+      - nameEn
+      - nextOpeningAt
+      - openState
+      - openStateChangesAt
+      - pickupPaused
+      - prepMinutes
+      - restaurant
+      - workspaceId
+    MarketplaceCategory:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        products:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarketplaceProduct'
+      required:
+      - id
+      - nameAr
+      - nameEn
+      - products
+    MarketplaceMenu:
+      type: object
+      properties:
+        branch:
+          $ref: '#/components/schemas/MarketplaceBranch'
+        categories:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarketplaceCategory'
+      required:
+      - branch
+      - categories
     MarketplaceOrder:
       type: object
       properties:
@@ -2166,6 +2938,80 @@ components:
       - updatedAt
       - verifiedBy
       - workspaceId
+    MarketplaceProduct:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        descEn:
+          type: string
+        descAr:
+          type: string
+        priceQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        imageUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        remainingQty:
+          type:
+          - integer
+          - 'null'
+          description: Units left today. Null is unlimited.
+        variantGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/VariantGroup'
+      required:
+      - descAr
+      - descEn
+      - id
+      - imageUrl
+      - nameAr
+      - nameEn
+      - priceQar
+      - remainingQty
+      - variantGroups
+    MarketplaceRestaurant:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        logoUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        bannerUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        phone:
+          type: string
+      required:
+      - bannerUrl
+      - id
+      - logoUrl
+      - nameAr
+      - nameEn
+      - phone
     MarketplaceWorkspace:
       type: object
       properties:
@@ -2334,6 +3180,16 @@ components:
           minimum: 1
         pickupPaused:
           type: boolean
+    NewCategoryRequest:
+      type: object
+      description: Needs a name in at least one language.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
     NewInviteRequest:
       type: object
       properties:
@@ -2408,6 +3264,55 @@ components:
       - branchId
       - customerFirstName
       - items
+    NewProductRequest:
+      type: object
+      description: Needs a name in at least one language. `availableBranchIds` defaults
+        to all of the caller's branches.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        descEn:
+          type: string
+          maxLength: 500
+        descAr:
+          type: string
+          maxLength: 500
+        imageUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+        dailyLimit:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000000
+          minimum: 0
+        availableBranchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        variantGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/VariantGroupInputRequest'
+          maxItems: 20
+        categoryId:
+          type: string
+          format: uuid
+        priceQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+      required:
+      - categoryId
+      - priceQar
     NewWorkspaceRequest:
       type: object
       description: Needs a name in at least one language.
@@ -2692,6 +3597,132 @@ components:
           type: string
           minLength: 1
           maxLength: 200
+    Product:
+      type: object
+      description: Its branch ids are limited to the caller's branches.
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        workspaceId:
+          type: string
+          format: uuid
+        categoryId:
+          type: string
+          format: uuid
+        descEn:
+          type: string
+        descAr:
+          type: string
+        priceQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        imageUrl:
+          type:
+          - string
+          - 'null'
+          format: uri
+          readOnly: true
+        availableBranchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        dailyLimit:
+          type:
+          - integer
+          - 'null'
+          description: Per branch and Qatar date. Null is unlimited.
+        soldToday:
+          type: object
+          additionalProperties:
+            type: integer
+          description: Keyed by branch id. A branch without sales is left out.
+        soldOutBranchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        deleted:
+          type: boolean
+        variantGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/VariantGroup'
+      required:
+      - availableBranchIds
+      - categoryId
+      - dailyLimit
+      - deleted
+      - descAr
+      - descEn
+      - id
+      - imageUrl
+      - nameAr
+      - nameEn
+      - priceQar
+      - soldOutBranchIds
+      - soldToday
+      - variantGroups
+      - workspaceId
+    ProductUpdateRequest:
+      type: object
+      description: |-
+        Any subset. `variantGroups` is the whole list: those left out are deleted.
+
+        `availableBranchIds` sets every branch of the caller, and `availabilityChanges` only those that it names.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        descEn:
+          type: string
+          maxLength: 500
+        descAr:
+          type: string
+          maxLength: 500
+        imageUrl:
+          type:
+          - string
+          - 'null'
+          minLength: 1
+        dailyLimit:
+          type:
+          - integer
+          - 'null'
+          maximum: 1000000
+          minimum: 0
+        availableBranchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        variantGroups:
+          type: array
+          items:
+            $ref: '#/components/schemas/VariantGroupInputRequest'
+          maxItems: 20
+        categoryId:
+          type: string
+          format: uuid
+        priceQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        availabilityChanges:
+          type: array
+          items:
+            $ref: '#/components/schemas/AvailabilityChangeRequest'
+          maxItems: 100
     ReceivedInvite:
       type: object
       properties:
@@ -2829,6 +3860,129 @@ components:
           minLength: 1
         locale:
           $ref: '#/components/schemas/Locale'
+    VariantGroup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        productId:
+          type: string
+          format: uuid
+        required:
+          type: boolean
+        min:
+          type: integer
+        max:
+          type: integer
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/VariantOption'
+      required:
+      - id
+      - max
+      - min
+      - nameAr
+      - nameEn
+      - options
+      - productId
+      - required
+    VariantGroupInputRequest:
+      type: object
+      description: A whole group, by default optional with `min` 0 and `max` 1. With
+        `id` it replaces that group of its product.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        required:
+          type: boolean
+        min:
+          type: integer
+          minimum: 0
+        max:
+          type: integer
+          minimum: 1
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/VariantOptionInputRequest'
+          maxItems: 100
+          minItems: 1
+        id:
+          type: string
+          format: uuid
+      required:
+      - options
+    VariantGroupUpdateRequest:
+      type: object
+      description: 'Any subset. `options` is the whole list: those left out are deleted.'
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        required:
+          type: boolean
+        min:
+          type: integer
+          minimum: 0
+        max:
+          type: integer
+          minimum: 1
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/VariantOptionInputRequest'
+          maxItems: 100
+          minItems: 1
+    VariantOption:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        priceDeltaQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+      required:
+      - id
+      - nameAr
+      - nameEn
+      - priceDeltaQar
+    VariantOptionInputRequest:
+      type: object
+      description: A whole option. With `id` it replaces that option of its group;
+        without, it is new.
+      properties:
+        nameEn:
+          type: string
+          maxLength: 80
+        nameAr:
+          type: string
+          maxLength: 80
+        id:
+          type: string
+          format: uuid
+        priceDeltaQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
     WeeklyHours:
       type: object
       description: Day 0 is Sunday. A closed day is null.

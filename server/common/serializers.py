@@ -32,3 +32,14 @@ class MoneyField(serializers.DecimalField):
 
     def to_internal_value(self, data: Any) -> Decimal:
         return super().to_internal_value(normalize_digits(data) if isinstance(data, str) else data)
+
+
+class BoundedListField(serializers.ListField):
+    """Checks `max_length` first. DRF's ListField validates every element before it refuses a long list."""
+
+    max_length: int
+
+    def run_child_validation(self, data: list[Any]) -> Any:
+        if len(data) > self.max_length:
+            self.fail("max_length", max_length=self.max_length)
+        return super().run_child_validation(data)

@@ -7,6 +7,7 @@ urlpatterns = [
     path("", include("marketplace.urls")),
     # Before the packages whose routes it extends with DELETE.
     path("", include("closure.urls")),
+    path("", include("menu.urls")),
     path("", include("team.urls")),
     path("", include("workspaces.urls")),
     path("", include("accounts.urls")),

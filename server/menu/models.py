@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from django.db import models
 from django.db.models import F, Q
 from django.utils import timezone
@@ -63,6 +65,10 @@ class VariantGroup(NamedModel):
                 name="variantgroup_required_has_minimum", condition=Q(required=False) | Q(min_selections__gte=1)
             ),
         ]
+
+    @property
+    def workspace_id(self) -> UUID:
+        return self.product.workspace_id
 
     def allows_selection_count(self, count: int) -> bool:
         if count == 0:

@@ -2,15 +2,19 @@ from collections.abc import Collection
 from datetime import date, datetime
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
-from menu.models import DailySales, Product, ProductUnavailability
+from menu.models import Category, DailySales, Product, ProductUnavailability
 from workspaces.models import Branch
+
+
+def filter_active_unavailabilities(now: datetime) -> QuerySet[ProductUnavailability]:
+    return ProductUnavailability.objects.filter(Q(until__isnull=True) | Q(until__gt=now))
 
 
 def get_available_products(*, branch: Branch, product_ids: Collection[UUID], now: datetime) -> dict[UUID, Product]:
     """Return those of `product_ids` that are on the menu and switched on at `branch`, with their options loaded."""
-    unavailabilities = ProductUnavailability.objects.filter(Q(until__isnull=True) | Q(until__gt=now), branch=branch)
+    unavailabilities = filter_active_unavailabilities(now).filter(branch=branch)
     products = (
         Product.objects.filter(id__in=product_ids, workspace_id=branch.workspace_id, deleted=False)
         .exclude(id__in=unavailabilities.values("product_id"))
@@ -23,6 +27,5 @@ def get_sold_quantities(*, branch_id: UUID, day: date) -> dict[UUID, int]:
     return dict(DailySales.objects.filter(branch_id=branch_id, date=day).values_list("product_id", "quantity"))
 
 
-def has_daily_limit(product_ids: Collection[UUID]) -> bool:
-    daily_limits = Product.objects.filter(id__in=product_ids).values_list("daily_limit", flat=True)
-    return any(daily_limit is not None for daily_limit in daily_limits)
+def list_categories(workspace_id: UUID) -> list[Category]:
+    return list(Category.objects.filter(workspace_id=workspace_id).order_by("sort_index", "id"))

@@ -5,23 +5,17 @@ from uuid import UUID
 from django.db.models import F
 
 from menu.models import DailySales
-from menu.selectors import has_daily_limit
-from workspaces.events import Resource, publish_resource_change
 
 
-def add_daily_sales(*, workspace_id: UUID, branch_id: UUID, day: date, quantities: Mapping[UUID, int]) -> None:
+def add_daily_sales(*, branch_id: UUID, day: date, quantities: Mapping[UUID, int]) -> None:
     """Add `quantities`, keyed by product id, to the sold counts.
 
     Call it last in its transaction: the rows stay locked until the commit, and a branch's orders share them.
     """
-    product_ids = sorted(quantities)
-    if has_daily_limit(product_ids):
-        publish_resource_change(workspace_id=workspace_id, resource=Resource.MENU)
-
     # The upsert changes no existing value: it creates the missing rows and locks all of them.
     # Locking in product order prevents a deadlock between orders that share products.
     rows = DailySales.objects.bulk_create(
-        [DailySales(product_id=product_id, branch_id=branch_id, date=day) for product_id in product_ids],
+        [DailySales(product_id=product_id, branch_id=branch_id, date=day) for product_id in sorted(quantities)],
         update_conflicts=True,
         unique_fields=["branch", "date", "product"],
         update_fields=["date"],

@@ -1,0 +1,64 @@
+from collections.abc import Mapping
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.utils import timezone
+
+from accounts.models import User
+from menu.access import filter_products, list_accessible_branch_ids, lock_record_for_member, require_branches
+from menu.events import publish_menu_change
+from menu.models import Product, ProductUnavailability
+from menu.selectors import filter_active_unavailabilities
+from workspaces.models import Membership
+
+
+@transaction.atomic
+def set_availability(
+    *, user: User, product_id: UUID, branch_id: UUID, available: bool, until: datetime | None = None
+) -> tuple[Membership, Product]:
+    membership, product = lock_record_for_member(user=user, records=filter_products(), record_id=product_id)
+    require_branches(membership, {"branchId": branch_id})
+    save_availability(product, {branch_id: available}, until=until)
+    publish_menu_change(product.workspace_id)
+    return membership, product
+
+
+def resolve_available_branch_ids(membership: Membership, branch_ids: list[UUID]) -> dict[UUID, bool]:
+    """Return the availability that `availableBranchIds` requests at each of the caller's branches."""
+    require_branches(membership, {f"availableBranchIds.{index}": value for index, value in enumerate(branch_ids)})
+    return {branch_id: branch_id in branch_ids for branch_id in list_accessible_branch_ids(membership)}
+
+
+def resolve_availability_changes(membership: Membership, changes: list[dict[str, Any]]) -> dict[UUID, bool]:
+    require_branches(
+        membership,
+        {f"availabilityChanges.{index}.branchId": change["branch_id"] for index, change in enumerate(changes)},
+    )
+    return {change["branch_id"]: change["available"] for change in changes}
+
+
+def save_changed_availability(product: Product, availability: Mapping[UUID, bool]) -> None:
+    """Skip the branches that are already in the requested state, so that a timed switch keeps its end time."""
+    unavailabilities = filter_active_unavailabilities(timezone.now()).filter(product=product)
+    unavailable_ids = set(unavailabilities.values_list("branch_id", flat=True))
+    changes = {
+        branch_id: available
+        for branch_id, available in availability.items()
+        if available != (branch_id not in unavailable_ids)
+    }
+    save_availability(product, changes)
+
+
+def save_availability(product: Product, availability: Mapping[UUID, bool], *, until: datetime | None = None) -> None:
+    """`availability` is keyed by branch id. Branches that it omits are not touched."""
+    available_ids = [branch_id for branch_id, available in availability.items() if available]
+    unavailable_ids = [branch_id for branch_id, available in availability.items() if not available]
+    product.unavailabilities.filter(branch_id__in=available_ids).delete()
+    ProductUnavailability.objects.bulk_create(
+        [ProductUnavailability(product=product, branch_id=branch_id, until=until) for branch_id in unavailable_ids],
+        update_conflicts=True,
+        unique_fields=["product", "branch"],
+        update_fields=["until"],
+    )

@@ -1,0 +1,108 @@
+"""A group or option that is sent with its id keeps it, one without an id is new, and one left out is deleted."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+
+from accounts.models import User
+from common.i18n import Message
+from menu.access import filter_variant_groups, lock_record_for_editor
+from menu.errors import DUPLICATE_ENTRY, UNKNOWN_GROUP, UNKNOWN_OPTION
+from menu.events import publish_menu_change
+from menu.models import Product, VariantGroup, VariantOption
+from menu.rules import check_has_name, check_selection_range
+from workspaces.errors import FieldError
+
+
+@transaction.atomic
+def update_variant_group(
+    *, user: User, group_id: UUID, options: list[dict[str, Any]] | None = None, **changes: Any
+) -> VariantGroup:
+    _, group = lock_record_for_editor(user=user, records=filter_variant_groups(), record_id=group_id)
+    for field_name, value in changes.items():
+        setattr(group, field_name, value)
+    stored_option_ids = set(group.options.values_list("id", flat=True))
+    check_has_name(group)
+    check_selection_range(group, option_count=len(stored_option_ids if options is None else options))
+    if options is not None:
+        _check_ids(options, stored_ids=stored_option_ids, path="options", unknown_message=UNKNOWN_OPTION)
+        _replace_options(_build_options(group, options), stored_ids=stored_option_ids)
+    group.save(update_fields=changes.keys())
+    publish_menu_change(group.workspace_id)
+    return group
+
+
+@transaction.atomic
+def delete_variant_group(*, user: User, group_id: UUID) -> None:
+    _, group = lock_record_for_editor(user=user, records=filter_variant_groups(), record_id=group_id)
+    group.delete()
+    publish_menu_change(group.workspace_id)
+
+
+def replace_variant_groups(product: Product, entries: list[dict[str, Any]]) -> None:
+    """Run it in the transaction that saves `product`. Its query count does not depend on `entries`."""
+    stored_group_ids = set(product.variant_groups.values_list("id", flat=True))
+    stored_option_ids = _get_option_ids_by_group(stored_group_ids)
+    _check_ids(entries, stored_ids=stored_group_ids, path="variantGroups", unknown_message=UNKNOWN_GROUP)
+
+    groups, options = [], []
+    for index, entry in enumerate(entries):
+        path_prefix = f"variantGroups.{index}."
+        group_values = dict(entry)
+        option_entries = group_values.pop("options")
+        group = VariantGroup(product_id=product.id, sort_index=index, **group_values)
+        check_selection_range(group, option_count=len(option_entries), path_prefix=path_prefix)
+        _check_ids(
+            option_entries,
+            stored_ids=stored_option_ids[group.id],
+            path=f"{path_prefix}options",
+            unknown_message=UNKNOWN_OPTION,
+        )
+        groups.append(group)
+        options += _build_options(group, option_entries)
+
+    VariantGroup.objects.bulk_create(
+        groups,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["name_en", "name_ar", "required", "min_selections", "max_selections", "sort_index"],
+    )
+    _replace_options(options, stored_ids=set().union(*stored_option_ids.values()))
+    VariantGroup.objects.filter(id__in=stored_group_ids - {group.id for group in groups}).delete()
+
+
+def _get_option_ids_by_group(group_ids: Collection[UUID]) -> defaultdict[UUID, set[UUID]]:
+    option_ids = defaultdict(set)
+    for group_id, option_id in VariantOption.objects.filter(group_id__in=group_ids).values_list("group_id", "id"):
+        option_ids[group_id].add(option_id)
+    return option_ids
+
+
+def _check_ids(entries: list[dict[str, Any]], *, stored_ids: set[UUID], path: str, unknown_message: Message) -> None:
+    """The upserts match by id alone, so an id outside `stored_ids` would overwrite another product's row."""
+    seen_ids = set()
+    for index, entry in enumerate(entries):
+        if "id" not in entry:
+            continue
+        if entry["id"] not in stored_ids:
+            raise FieldError(f"{path}.{index}.id", unknown_message)
+        if entry["id"] in seen_ids:
+            raise FieldError(f"{path}.{index}.id", DUPLICATE_ENTRY)
+        seen_ids.add(entry["id"])
+
+
+def _build_options(group: VariantGroup, entries: list[dict[str, Any]]) -> list[VariantOption]:
+    return [VariantOption(group_id=group.id, sort_index=index, **entry) for index, entry in enumerate(entries)]
+
+
+def _replace_options(options: list[VariantOption], *, stored_ids: set[UUID]) -> None:
+    VariantOption.objects.filter(id__in=stored_ids - {option.id for option in options}).delete()
+    VariantOption.objects.bulk_create(
+        options,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=["name_en", "name_ar", "price_delta_qar", "sort_index"],
+    )
