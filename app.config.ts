@@ -14,6 +14,15 @@ function getApiUrl(): string | undefined {
   return apiUrl?.replace(/\/+$/, '');
 }
 
+/** An Android build without the key succeeds, and fails only when it shows a map. iOS uses Apple Maps. */
+function getAndroidMapsKey(): string | undefined {
+  const key = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+  if (process.env.NODE_ENV === 'production' && !key) {
+    throw new Error('GOOGLE_MAPS_ANDROID_API_KEY must be set in a release build');
+  }
+  return key;
+}
+
 /** The Firebase plugins fail prebuild without the service files of both platforms. */
 function getFirebasePlugins(): string[] {
   const hasAndroidFile = Boolean(process.env.GOOGLE_SERVICES_JSON);
@@ -80,6 +89,16 @@ export default function createConfig(): ExpoConfig {
           microphonePermission: false,
         },
       ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: englishLocale.ios.NSLocationWhenInUseUsageDescription,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: getAndroidMapsKey() }],
       // React Native Firebase requires dynamic frameworks.
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
       ...getFirebasePlugins(),

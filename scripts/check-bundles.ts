@@ -16,7 +16,7 @@ function exportBundles(): void {
   const options = ['--source-maps', '--no-bytecode', '--no-minify', '--output-dir', OUTPUT_DIRECTORY];
   execFileSync('expo', ['export', ...platformOptions, ...options], {
     cwd: ROOT_DIRECTORY,
-    env: { API_URL: 'https://api.example.com', ...process.env },
+    env: { API_URL: 'https://api.example.com', GOOGLE_MAPS_ANDROID_API_KEY: 'bundle-check', ...process.env },
     stdio: 'inherit',
   });
 }

@@ -1,8 +1,11 @@
 import type { Services } from '@/src/services/types';
 
 import { crashReporter } from './crash-reporter';
+import { dateTimePicker } from './date-time-picker';
 import { imagePicker } from './image-picker';
 import { layoutDirection } from './layout-direction';
+import { locationService } from './location-service';
+import { mapPicker } from './map-picker';
 import { createNetworkMonitor } from './network-monitor';
 import { createPushService } from './push-service';
 import { qrScanner } from './qr-scanner';
@@ -22,6 +25,9 @@ export function createPreviewServices(): Services {
     layoutDirection,
     qrScanner,
     imagePicker,
+    dateTimePicker,
+    mapPicker,
+    location: locationService,
     systemUi,
     push: createPushService(),
   };

@@ -7,4 +7,6 @@ export const STORAGE_KEYS = {
   cameraState: 'dev.cameraState',
   /** `denied` refuses the photo library. */
   photoAccess: 'dev.photoAccess',
+  /** `denied` refuses the location, and `unavailable` fails to determine it. */
+  locationState: 'dev.locationState',
 } as const;

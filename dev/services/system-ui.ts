@@ -14,10 +14,11 @@ async function simulateBackground(): Promise<void> {
 }
 
 export const systemUi: SystemUi = {
-  /** Behaves as a user who leaves the app, allows the camera and photos in the system settings and returns. */
+  /** Behaves as a user who leaves the app, allows the camera, photos and location in the system settings and returns. */
   openSettings() {
     localStorage.setItem(STORAGE_KEYS.cameraState, 'granted');
     localStorage.removeItem(STORAGE_KEYS.photoAccess);
+    localStorage.removeItem(STORAGE_KEYS.locationState);
     return simulateBackground();
   },
   /** A browser window has no orientation to lock. */

@@ -11,7 +11,9 @@ import { queryKeys } from './query-keys';
 import type { Branch } from './schema';
 import { useWorkspace } from './workspaces';
 
-export type NewBranch = Pick<Branch, 'nameEn' | 'nameAr' | 'area' | 'addressText' | 'hours'>;
+export type BranchFields = Omit<Branch, 'id' | 'workspaceId' | 'openState' | 'nextOpeningAt' | 'openStateChangesAt'>;
+export type NewBranch = Pick<BranchFields, 'nameEn' | 'nameAr' | 'area' | 'addressText' | 'hours'> &
+  Partial<BranchFields>;
 
 const MIN_REFETCH_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -48,6 +50,27 @@ export function useCreateBranch() {
     mutationFn: (body: NewBranch) => getBody(api.POST('/workspaces/{id}/branches', { params: { path: { id } }, body })),
     onSuccess: branchCache.saveItem,
     // A request that timed out may have created the branch.
+    onError: branchCache.refetch,
+  });
+}
+
+export function useUpdateBranch(id: string) {
+  const api = useApi();
+  const branchCache = useListCache<Branch>(queryKeys.branches(useWorkspace().id));
+  return useMutation({
+    mutationFn: (body: Partial<BranchFields>) =>
+      getBody(api.PATCH('/branches/{id}', { params: { path: { id } }, body })),
+    onSuccess: branchCache.saveItem,
+    onError: branchCache.refetch,
+  });
+}
+
+export function useArchiveBranch(id: string) {
+  const api = useApi();
+  const branchCache = useListCache<Branch>(queryKeys.branches(useWorkspace().id));
+  return useMutation({
+    mutationFn: () => api.DELETE('/branches/{id}', { params: { path: { id } } }),
+    onSuccess: () => branchCache.removeItem(id),
     onError: branchCache.refetch,
   });
 }

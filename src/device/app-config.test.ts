@@ -3,7 +3,11 @@ import createConfig from '@/app.config';
 const FIREBASE_PLUGIN = '@react-native-firebase/crashlytics';
 
 function setEnvironment(variables: Partial<NodeJS.ProcessEnv>) {
-  jest.replaceProperty(process, 'env', { NODE_ENV: 'development', ...variables });
+  jest.replaceProperty(process, 'env', {
+    NODE_ENV: 'development',
+    GOOGLE_MAPS_ANDROID_API_KEY: 'maps-key',
+    ...variables,
+  });
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -27,6 +31,24 @@ test('accepts an http API_URL in development', () => {
   setEnvironment({ API_URL: 'http://127.0.0.1:8000' });
 
   expect(createConfig().extra).toEqual({ apiUrl: 'http://127.0.0.1:8000' });
+});
+
+test.each([undefined, ''])('refuses GOOGLE_MAPS_ANDROID_API_KEY %p in a release', (key) => {
+  setEnvironment({ NODE_ENV: 'production', API_URL: 'https://api.example.com', GOOGLE_MAPS_ANDROID_API_KEY: key });
+
+  expect(createConfig).toThrow('GOOGLE_MAPS_ANDROID_API_KEY must be set');
+});
+
+test('needs no Maps key in development', () => {
+  setEnvironment({ GOOGLE_MAPS_ANDROID_API_KEY: undefined });
+
+  expect(createConfig).not.toThrow();
+});
+
+test('passes the Maps key to the react-native-maps plugin', () => {
+  setEnvironment({});
+
+  expect(createConfig().plugins).toContainEqual(['react-native-maps', { androidGoogleMapsApiKey: 'maps-key' }]);
 });
 
 test('omits the Firebase plugins without service files', () => {

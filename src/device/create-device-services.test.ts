@@ -4,6 +4,8 @@ import { createDeviceServices } from './create-device-services';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 jest.mock('@react-native-community/netinfo', () => ({ configure() {} }));
+jest.mock('expo-location', () => ({}));
+jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));
 jest.mock('@react-native-firebase/app', () => ({ getApps: () => [] }));
 jest.mock('@react-native-firebase/crashlytics', () => ({}));

@@ -3,8 +3,11 @@ import Constants from 'expo-constants';
 import type { Services } from '@/src/services/types';
 
 import { createCrashReporter } from './crash-reporter';
+import { dateTimePicker } from './date-time-picker';
 import { imagePicker } from './image-picker';
 import { layoutDirection } from './layout-direction';
+import { locationService } from './location-service';
+import { mapPicker } from './map-picker';
 import { createNetworkMonitor } from './network-monitor';
 import { qrScanner } from './qr-scanner';
 import { systemUi } from './system-ui';
@@ -21,6 +24,9 @@ export function createDeviceServices(): Services {
     layoutDirection,
     qrScanner,
     imagePicker,
+    dateTimePicker,
+    mapPicker,
+    location: locationService,
     systemUi,
     push: null,
   };

@@ -1,5 +1,9 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Coordinates } from '@/src/lib/coordinates';
+
+import type { DateTimePicker } from './date-time-picker';
 
 export type Unsubscribe = () => void;
 
@@ -56,6 +60,32 @@ export interface ImagePicker {
   pickImage(): Promise<ImagePickResult>;
 }
 
+export interface MapPickerHandle {
+  centerOn(coordinates: Coordinates): void;
+}
+
+export interface MapPickerViewProps {
+  /** The map starts on the pin, or on Doha when it is null. */
+  pin: Coordinates | null;
+  /** Called for a tap on the map and for a drag of the pin. Without it the map is read-only. */
+  onPinChange?(pin: Coordinates): void;
+  /** The accessible name. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<MapPickerHandle>;
+}
+
+export interface MapPicker {
+  View: ComponentType<MapPickerViewProps>;
+}
+
+export type LocationResult = { status: 'located'; coordinates: Coordinates } | { status: 'denied' };
+
+export interface LocationService {
+  /** Asks for the foreground permission and reads one position. Rejects when the device cannot determine it. */
+  requestPosition(): Promise<LocationResult>;
+}
+
 export interface SystemUi {
   openSettings(): Promise<void>;
   /** Locks phones to portrait and tablets to landscape. */
@@ -84,6 +114,9 @@ export interface Services {
   layoutDirection: LayoutDirection;
   qrScanner: QrScanner;
   imagePicker: ImagePicker;
+  dateTimePicker: DateTimePicker;
+  mapPicker: MapPicker;
+  location: LocationService;
   systemUi: SystemUi;
   /** Null while no push provider is configured. */
   push: PushService | null;

@@ -2,11 +2,15 @@ import { View } from 'react-native';
 
 import type {
   ImagePickResult,
+  LocationResult,
   PermissionStatus,
   PushMessage,
   QrScannerViewProps,
   Services,
 } from '@/src/services/types';
+
+import { createFakeDateTimePicker } from './fake-date-time-picker';
+import { createFakeMapPicker } from './fake-map-picker';
 
 export const FAKE_API_URL = 'http://127.0.0.1';
 
@@ -71,6 +75,13 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
     imagePicker: {
       pickImage: jest.fn((): Promise<ImagePickResult> =>
         Promise.resolve({ status: 'picked', file: new Blob(['jpeg'], { type: 'image/jpeg' }) }),
+      ),
+    },
+    dateTimePicker: createFakeDateTimePicker(),
+    mapPicker: createFakeMapPicker(),
+    location: {
+      requestPosition: jest.fn((): Promise<LocationResult> =>
+        Promise.resolve({ status: 'located', coordinates: { lat: 25.3225, lng: 51.5268 } }),
       ),
     },
     systemUi: { openSettings: jest.fn(() => Promise.resolve()), lockOrientation: () => Promise.resolve() },

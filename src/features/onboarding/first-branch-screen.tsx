@@ -10,6 +10,7 @@ import { BranchDetailsFields } from '@/src/components/branch-details-fields';
 import { Button } from '@/src/components/button';
 import { EmptyState } from '@/src/components/empty-state';
 import { FormCard } from '@/src/components/form-card';
+import { OwnerOnlyScreen } from '@/src/components/owner-only-screen';
 import { Screen } from '@/src/components/screen';
 import { showToast } from '@/src/components/show-toast';
 import { TextLink } from '@/src/components/text-link';
@@ -22,7 +23,6 @@ import { localizeName } from '@/src/lib/language';
 
 import { buildWeeklyHours, dailyHoursSchema, DEFAULT_DAILY_HOURS } from './daily-hours';
 import { DailyHoursCard } from './daily-hours-card';
-import { OwnerOnlyScreen } from './owner-only-screen';
 
 function openOrders(): void {
   router.dismissTo('/');

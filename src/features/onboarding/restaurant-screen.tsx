@@ -4,13 +4,13 @@ import { useUpdateWorkspace, useWorkspace, type WorkspaceProfile } from '@/src/a
 import { navigateBack } from '@/src/components/back-button';
 import { Banner } from '@/src/components/banner';
 import { Button } from '@/src/components/button';
+import { OwnerOnlyScreen } from '@/src/components/owner-only-screen';
 import { Screen } from '@/src/components/screen';
 import { showToast } from '@/src/components/show-toast';
 import { useDiscardGuard } from '@/src/components/use-discard-guard';
 import { useFormSubmit } from '@/src/components/use-form-submit';
 import { usePendingUploads } from '@/src/components/use-pending-uploads';
 
-import { OwnerOnlyScreen } from './owner-only-screen';
 import { RestaurantFields } from './restaurant-fields';
 import { useRestaurantForm } from './use-restaurant-form';
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Invite } from '@/src/api/schema';
 import { useWorkspaceInvites } from '@/src/api/team';
 import { EmptyState } from '@/src/components/empty-state';
+import { QueryList } from '@/src/components/query-list';
 
 import { InviteCard } from './invite-card';
 import { RevokeSheet } from './revoke-sheet';
-import { TeamList } from './team-list';
 import { openInviteForm } from './team-navigation';
 
 export function InviteList() {
@@ -19,7 +19,7 @@ export function InviteList() {
 
   return (
     <>
-      <TeamList
+      <QueryList
         query={invitesQuery}
         renderItem={({ item }) => (
           <InviteCard invite={item} onRevoke={() => setRevocation({ invite: item, isOpen: true })} />

@@ -5,10 +5,10 @@ import { useMembers, useWorkspaceInvites } from '@/src/api/team';
 import { useWorkspace } from '@/src/api/workspaces';
 import { EmptyState } from '@/src/components/empty-state';
 import { Note } from '@/src/components/note';
+import { QueryList } from '@/src/components/query-list';
 import { canManageTeam } from '@/src/lib/roles';
 
 import { MemberRow } from './member-row';
-import { TeamList } from './team-list';
 import { openInviteForm } from './team-navigation';
 import { TeamStatistics } from './team-statistics';
 
@@ -23,7 +23,7 @@ export function MemberList() {
   const isOwnerOnly = role === 'owner' && members.length === 1;
 
   return (
-    <TeamList
+    <QueryList
       query={membersQuery}
       header={
         members.length > 0 && (

@@ -4,35 +4,41 @@ import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 
 import { queryKeys } from '@/src/api/query-keys';
 import { useWorkspace } from '@/src/api/workspaces';
-import { ListSkeleton } from '@/src/components/list-skeleton';
-import { QueryFallback } from '@/src/components/query-fallback';
-import { RefreshErrorBanner } from '@/src/components/refresh-error-banner';
-import { useRefreshControl } from '@/src/components/use-refresh-control';
 import { spacing } from '@/src/theme/spacing';
 
-interface TeamListProps<Item> {
+import { ListSkeleton } from './list-skeleton';
+import { QueryFallback } from './query-fallback';
+import { RefreshErrorBanner } from './refresh-error-banner';
+import { useRefreshControl } from './use-refresh-control';
+
+interface QueryListProps<Item> {
   query: UseQueryResult<Item[]>;
+  /** Defaults to all of the query's data. */
+  items?: Item[];
   renderItem: ListRenderItem<Item>;
   header?: ReactNode;
   footer?: ReactElement;
   emptyState?: ReactElement;
 }
 
-/** The virtualized list of one segment of the Team tab, with its loading and error states. */
-export function TeamList<Item extends { id: string }>({
+/** A virtualized list of the selected workspace's records, with its loading and error states. */
+export function QueryList<Item extends { id: string }>({
   query,
+  items = query.data,
   renderItem,
   header,
   footer,
   emptyState,
-}: TeamListProps<Item>) {
+}: QueryListProps<Item>) {
   const queryClient = useQueryClient();
   const queryKey = queryKeys.workspaceData(useWorkspace().id);
   const refreshControl = useRefreshControl(() => queryClient.invalidateQueries({ queryKey }));
 
   return (
     <FlatList
-      data={query.data}
+      data={items}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
       refreshControl={refreshControl}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/src/components/empty-state';
-import { Screen } from '@/src/components/screen';
+import { EmptyState } from './empty-state';
+import { Screen } from './screen';
 
 /** What a manager or staff member sees at a route of the owner's. */
 export function OwnerOnlyScreen({ title, detail }: { title: string; detail: string }) {

@@ -1,0 +1,1 @@
+export { BranchScreen as default } from '@/src/features/branches/branch-screen';

@@ -1,0 +1,1 @@
+export { NewBranchScreen as default } from '@/src/features/branches/new-branch-screen';

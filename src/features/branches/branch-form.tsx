@@ -1,0 +1,118 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { BranchFields } from '@/src/api/branches';
+import type { Branch } from '@/src/api/schema';
+import { useWorkspace } from '@/src/api/workspaces';
+import { Banner, type BannerContent } from '@/src/components/banner';
+import { Button } from '@/src/components/button';
+import { Chip } from '@/src/components/chip';
+import { ChipGroup } from '@/src/components/chip-group';
+import { Screen } from '@/src/components/screen';
+import { showToast } from '@/src/components/show-toast';
+import { useDiscardGuard } from '@/src/components/use-discard-guard';
+import { useFormSubmit } from '@/src/components/use-form-submit';
+import { useLanguage } from '@/src/i18n/use-language';
+import { localizeName } from '@/src/lib/language';
+
+import { ArchiveBranch } from './archive-branch';
+import { createBranchSchema, NEW_BRANCH, pickChangedFields, toBranchFields, toFormValues } from './branch-form-values';
+import { returnToBranches } from './branch-navigation';
+import { GeneralSection } from './general-section';
+import { HoursSection } from './hours-section';
+import { LocationSection } from './location-section';
+import { BRANCH_SECTIONS, openSection, useBranchSection } from './use-branch-section';
+
+const SECTION_COMPONENTS = { general: GeneralSection, hours: HoursSection, location: LocationSection };
+
+interface BranchFormProps {
+  /** Undefined for a new branch. */
+  branch?: Branch;
+  saveBranch(submission: { fields: BranchFields; changedFields: Partial<BranchFields> }): Promise<unknown>;
+}
+
+export function BranchForm({ branch, saveBranch }: BranchFormProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isOwner = useWorkspace().role === 'owner';
+  const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
+  const [archiveRefusal, setArchiveRefusal] = useState<BannerContent | null>(null);
+  const savedValues = toFormValues(branch ?? NEW_BRANCH);
+  const form = useForm({
+    resolver: zodResolver(createBranchSchema(t, language)),
+    // A change from another device updates the fields that the user has not edited.
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true },
+  });
+  // The Retry of a toast runs the callback of an earlier render, which must compare with the current values too.
+  const savedValuesRef = useRef(savedValues);
+  useEffect(() => {
+    savedValuesRef.current = savedValues;
+  });
+  const { section, invalidSections } = useBranchSection(form);
+  const { discardSheet, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const SectionFields = SECTION_COMPONENTS[section.name];
+
+  function leaveWithToast(title: string): void {
+    showToast({ tone: 'success', title });
+    allowLeave();
+    returnToBranches();
+  }
+
+  function showArchiveRefusal(refusal: BannerContent): void {
+    setIsConfirmingArchive(false);
+    setArchiveRefusal(refusal);
+  }
+
+  const { buttonProps, formError } = useFormSubmit(form, async (values) => {
+    const fields = toBranchFields(values);
+    await saveBranch({ fields, changedFields: pickChangedFields(fields, form.getValues(), savedValuesRef.current) });
+    leaveWithToast(t(branch ? 'branches.saved' : 'branches.added'));
+  });
+  const errorMessage = invalidSections.length > 0 ? t('branches.invalid') : formError;
+  const hasArchive = branch && isOwner && section.name === 'general';
+
+  const footer = (
+    <>
+      {errorMessage && <Banner tone="error" title={errorMessage} />}
+      <Button icon="checkmark" label={t(branch ? 'branches.save' : 'branches.add')} {...buttonProps} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={branch ? localizeName(branch, language) : t('branches.newTitle')}
+      subtitle={branch && t(`common.branchState.${branch.openState}`)}
+      hasBackButton
+      footer={!(hasArchive && isConfirmingArchive) && footer}
+    >
+      <ChipGroup isScrollable>
+        {BRANCH_SECTIONS.map((option) => (
+          <Chip
+            key={option.name}
+            label={t(`branches.sections.${option.name}`)}
+            icon={invalidSections.includes(option) ? 'alert-circle' : option.icon}
+            isSelected={option === section}
+            onPress={() => openSection(option)}
+          />
+        ))}
+      </ChipGroup>
+      <FormProvider {...form}>
+        <SectionFields />
+      </FormProvider>
+      {hasArchive && archiveRefusal && !isConfirmingArchive && <Banner {...archiveRefusal} />}
+      {hasArchive && (
+        <ArchiveBranch
+          branch={branch}
+          isConfirming={isConfirmingArchive}
+          onConfirmingChange={setIsConfirmingArchive}
+          onArchived={leaveWithToast}
+          onRefused={showArchiveRefusal}
+        />
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}
