@@ -1,4 +1,4 @@
-"""The reasons for which an order is refused. Each function raises an OrderRefusedError or returns."""
+"""The reasons for which an order is refused. A refusal raises an OrderRefusedError."""
 
 from collections.abc import Mapping
 from datetime import datetime, timedelta
@@ -26,7 +26,7 @@ def check_branch_takes_orders(branch: Branch) -> None:
 
 
 def resolve_pickup_time(*, branch: Branch, requested: datetime | None, now: datetime) -> datetime:
-    earliest = now + timedelta(minutes=branch.prep_minutes)
+    earliest = _add_prep_time(branch, now)
     pickup_at = requested or earliest
     if pickup_at < earliest:
         raise errors.PickupTooEarlyError
@@ -35,6 +35,17 @@ def resolve_pickup_time(*, branch: Branch, requested: datetime | None, now: date
     if not branch.schedule.is_open_at(pickup_at):
         raise errors.BranchClosedError
     return truncate_to_milliseconds(pickup_at)
+
+
+def find_earliest_pickup(*, branch: Branch, now: datetime) -> datetime | None:
+    """Return the first `pickupAt` that intake accepts, or None if it accepts none."""
+    ready_at = _add_prep_time(branch, now)
+    candidate = ready_at if branch.schedule.is_open_at(ready_at) else branch.schedule.find_next_change(ready_at)
+    try:
+        check_branch_takes_orders(branch)
+        return resolve_pickup_time(branch=branch, requested=candidate, now=now)
+    except errors.OrderRefusedError:
+        return None
 
 
 def resolve_items(*, branch: Branch, requested: list[ItemRequest], now: datetime) -> list[ItemSnapshot]:
@@ -49,6 +60,26 @@ def resolve_items(*, branch: Branch, requested: list[ItemRequest], now: datetime
         items.append(build_item_snapshot(product=product, options=options, qty=item.qty, note=item.note))
     _check_daily_limits(branch=branch, products=products, quantities=count_product_quantities(items), now=now)
     return items
+
+
+def get_remaining_quantities(
+    *, branch: Branch, daily_limits: Mapping[UUID, int | None], now: datetime
+) -> dict[UUID, int]:
+    """Return the units that can still be ordered, by product id. Unlimited products are left out."""
+    limits = {product_id: limit for product_id, limit in daily_limits.items() if limit is not None}
+    if not limits:
+        return {}
+    # A concurrent Accept moves units from reserved to sold. Read in this order, they are never missed.
+    reserved = get_reserved_quantities(branch_id=branch.id, now=now)
+    sold = get_sold_quantities(branch_id=branch.id, day=get_qatar_date(now))
+    return {
+        product_id: max(0, limit - reserved[product_id] - sold.get(product_id, 0))
+        for product_id, limit in limits.items()
+    }
+
+
+def _add_prep_time(branch: Branch, now: datetime) -> datetime:
+    return now + timedelta(minutes=branch.prep_minutes)
 
 
 def _resolve_options(product: Product, option_ids: set[UUID]) -> list[VariantOption]:
@@ -67,12 +98,7 @@ def _resolve_options(product: Product, option_ids: set[UUID]) -> list[VariantOpt
 def _check_daily_limits(
     *, branch: Branch, products: Mapping[UUID, Product], quantities: Mapping[UUID, int], now: datetime
 ) -> None:
-    limits = {product.id: product.daily_limit for product in products.values() if product.daily_limit is not None}
-    if not limits:
-        return
-    # A concurrent Accept moves units from reserved to sold. Read in this order, they are never missed.
-    reserved = get_reserved_quantities(branch_id=branch.id, now=now)
-    sold = get_sold_quantities(branch_id=branch.id, day=get_qatar_date(now))
-    for product_id, limit in limits.items():
-        if reserved[product_id] + sold.get(product_id, 0) + quantities[product_id] > limit:
+    limits = {product.id: product.daily_limit for product in products.values()}
+    for product_id, remaining in get_remaining_quantities(branch=branch, daily_limits=limits, now=now).items():
+        if quantities[product_id] > remaining:
             raise errors.ProductSoldOutError(productId=product_id)

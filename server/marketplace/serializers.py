@@ -5,12 +5,12 @@ from rest_framework import serializers
 
 from common.models import NAME_MAX_LENGTH, TEXT_MAX_LENGTH
 from common.serializers import InstantField, Serializer
+from marketplace.catalog_serializers import MarketplaceRestaurantSerializer
 from marketplace.errors import DUPLICATE_OPTION
 from marketplace.order_request import ItemRequest
 from orders.models import IDEMPOTENCY_KEY_MAX_LENGTH, Order, PaymentStatus
 from orders.payloads import build_order_payload
 from orders.serializers import OrderSerializer
-from uploads.serializers import MediaUrlField
 from workspaces.models import WorkspaceStatus
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
@@ -61,13 +61,7 @@ def build_marketplace_order_payload(order: Order) -> dict[str, Any]:
     return {**build_order_payload(order), "pickupPin": order.pickup_pin, "pickupToken": order.pickup_token}
 
 
-class MarketplaceWorkspaceSerializer(Serializer):
-    id = serializers.UUIDField()
-    nameEn = serializers.CharField(source="name_en")
-    nameAr = serializers.CharField(source="name_ar")
-    logoUrl = MediaUrlField(source="logo")
-    bannerUrl = MediaUrlField(source="banner")
-    phone = serializers.CharField()
+class MarketplaceWorkspaceSerializer(MarketplaceRestaurantSerializer):
     status = serializers.ChoiceField(WorkspaceStatus.choices)
     ownerId = serializers.UUIDField(source="owner_id")
     ownerName = serializers.CharField(source="owner.display_name")

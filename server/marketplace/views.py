@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.utils import timezone
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -7,6 +8,8 @@ from rest_framework.views import APIView
 
 from common.serializers import validate_input
 from marketplace.authentication import MarketplaceKeyAuthentication
+from marketplace.catalog import build_orderable_categories, get_branch_listing, list_branch_listings
+from marketplace.catalog_serializers import MarketplaceBranchSerializer, MarketplaceMenuSerializer
 from marketplace.order_request import OrderRequest
 from marketplace.serializers import (
     IDEMPOTENCY_HEADER,
@@ -28,6 +31,23 @@ from workspaces.services import set_workspace_status
 class MarketplaceView(APIView):
     authentication_classes = [MarketplaceKeyAuthentication]
     permission_classes = []
+
+
+class BranchListView(MarketplaceView):
+    @extend_schema(operation_id="listMarketplaceBranches", responses=MarketplaceBranchSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """List the branches of active restaurants, oldest first. Archived branches are omitted."""
+        return Response(MarketplaceBranchSerializer(list_branch_listings(now=timezone.now()), many=True).data)
+
+
+class BranchMenuView(MarketplaceView):
+    @extend_schema(operation_id="getMarketplaceMenu", responses=MarketplaceMenuSerializer)
+    def get(self, request: Request, id: UUID) -> Response:
+        """List what can be ordered now. `categories` is empty while `branch.earliestPickupAt` is null."""
+        now = timezone.now()
+        listing = get_branch_listing(branch_id=id, now=now)
+        categories = build_orderable_categories(listing=listing, now=now)
+        return Response({"branch": MarketplaceBranchSerializer(listing).data, "categories": categories})
 
 
 class OrderIntakeView(MarketplaceView):

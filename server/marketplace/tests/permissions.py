@@ -14,6 +14,8 @@ def prepare_suspension(branch):
 
 
 ROWS = [
+    PermissionRow("GET", "/marketplace/branches", allow_marketplace(200)),
+    PermissionRow("GET", "/marketplace/branches/{id}/menu", allow_marketplace(200), lambda branch: Call(id=branch.id)),
     PermissionRow("GET", "/marketplace/workspaces", allow_marketplace(200)),
     PermissionRow("PUT", "/marketplace/workspaces/{id}/status", allow_marketplace(200), prepare_suspension),
     PermissionRow("POST", "/marketplace/orders", allow_marketplace(201), prepare_intake),
