@@ -63,6 +63,20 @@ def test_new_branch_makes_owner_resubscribe(servers, send_as_owner, branch):
         assert list(events) == [RECONNECT]
 
 
+def test_archiving_makes_assigned_member_resubscribe(servers, send_as_owner, branch, other_branch, staff):
+    with servers[0].open_stream(create_token(staff)) as events:
+        send_as_owner("DELETE", f"/branches/{branch.id}")
+
+        assert list(events)[-1] == RECONNECT
+
+
+def test_team_hears_of_archived_branch(servers, send_as_owner, branch, other_branch, staff):
+    with servers[0].open_stream(create_token(staff)) as events:
+        send_as_owner("DELETE", f"/branches/{other_branch.id}")
+
+        assert next(events) == build_change_event("branches", branch)
+
+
 def test_closing_ends_members_streams(servers, send_as_owner, branch, staff):
     with servers[0].open_stream(create_token(staff)) as events:
         send_as_owner("DELETE", f"/workspaces/{branch.workspace_id}")

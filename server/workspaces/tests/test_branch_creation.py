@@ -8,6 +8,7 @@ from workspaces.hours import build_closed_week
 from workspaces.models import Branch
 from workspaces.services import CODE_PREFIXES
 from workspaces.tests.factories import BranchFactory
+from workspaces.tests.schedules import build_day, build_override
 
 
 def post_branch(client, workspace_id, **fields):
@@ -17,14 +18,6 @@ def post_branch(client, workspace_id, **fields):
 @pytest.fixture
 def create_branch(owner_client, branch):
     return partial(post_branch, owner_client, branch.workspace_id)
-
-
-def build_day(opening, closing, *breaks):
-    return {"open": opening, "close": closing, "breaks": [{"start": start, "end": end} for start, end in breaks]}
-
-
-def build_override(start_date, end_date, hours=None):
-    return {"startDate": start_date, "endDate": end_date, "hours": hours}
 
 
 def fill_workspace(workspace, branch_count, **fields):

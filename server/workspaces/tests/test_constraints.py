@@ -22,7 +22,7 @@ def test_database_refuses_invalid_branch(branch, fields, constraint_name):
     ("fields", "constraint_name"),
     [
         ({"role": "owner", "branch_ids": []}, "membership_one_owner"),
-        ({"branch_ids": []}, "membership_has_branch"),
+        ({"status": "invited", "invite_email": "a@example.com", "branch_ids": []}, "membership_invite_has_branch"),
         ({"user": None}, "membership_active_has_user"),
         ({"status": "invited"}, "membership_invite_has_email"),
     ],
