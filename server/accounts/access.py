@@ -6,10 +6,13 @@ from accounts.errors import EmailNotVerifiedError
 from accounts.models import Session, User
 from common.errors import NotAuthenticatedError
 
+# Built once, because every request clones it.
+_SESSIONS_WITH_USER = Session.objects.select_related("user")
+
 
 def get_active_session(session_id: UUID) -> Session:
     try:
-        session = Session.objects.select_related("user").get(id=session_id)
+        session = _SESSIONS_WITH_USER.get(id=session_id)
     except Session.DoesNotExist as error:
         raise NotAuthenticatedError from error
     if session.expires_at <= timezone.now():

@@ -11,6 +11,7 @@ from django.db.models.functions import Cast
 
 from common.digits import normalize_digits
 from common.time import get_qatar_day_start
+from orders.columns import InstantColumn
 from orders.cursors import Cursor
 from orders.models import FIRST_ORDER_NUMBER, IS_DONE, IS_OPEN, Order, OrderHistoryEntry, OrderStatus
 from orders.payloads import OrderRow
@@ -20,11 +21,17 @@ from workspaces.access import BranchScope
 
 CODE_PATTERN = re.compile(r"#?(?P<prefix>[A-Z]{0,2})[- ]?(?P<number>[0-9]{1,9})")
 
+_COLUMN_OVERRIDES = {
+    "items_json": Cast("items", TextField()),
+    **{name: InstantColumn(name) for name in ("pickup_at", "estimated_ready_at", "created_at", "updated_at")},
+}
 # Built once and cloned by each request, which is cheaper than resolving the columns again.
-_ROW_COLUMNS = [Cast("items", TextField()) if name == "items_json" else name for name in OrderRow._fields]
-_ORDER_ROWS: QuerySet[Any, Any] = Order.objects.values_list(*_ROW_COLUMNS)
+_ORDER_ROWS: QuerySet[Any, Any] = Order.objects.values_list(
+    *(_COLUMN_OVERRIDES.get(name, name) for name in OrderRow._fields)
+)
 _OPEN_ORDER_ROWS = _ORDER_ROWS.filter(IS_OPEN).order_by("pickup_at", "id")
-_DONE_ORDER_ROWS = _ORDER_ROWS.filter(IS_DONE).order_by("-updated_at", "-id")
+_DONE_ORDERING = ("-updated_at", "-id")
+_DONE_ORDER_ROWS = _ORDER_ROWS.filter(IS_DONE).order_by(*_DONE_ORDERING)
 
 
 class OrderPage(NamedTuple):
@@ -62,9 +69,11 @@ def list_done_orders(*, scopes: list[BranchScope], search: str, cursor: Cursor |
         orders = orders.filter(updated_at__lte=cursor.instant).exclude(
             updated_at=cursor.instant, id__gte=cursor.order_id
         )
+    if len(scopes) == 1:
+        return _read_page(orders.filter(_match_scopes(scopes)), sort_field="updated_at", limit=limit)
     # One short index scan per scope. A single `branch_id IN (...)` would sort their whole history.
-    first, *others = [orders.filter(_match_scope(scope))[: limit + 1] for scope in scopes]
-    merged = first.union(*others, all=True).order_by("-updated_at", "-id") if others else first
+    first, *others = [orders.filter(_match_scope(scope)).values("id")[: limit + 1] for scope in scopes]
+    merged = _ORDER_ROWS.filter(id__in=first.union(*others, all=True)).order_by(*_DONE_ORDERING)
     return _read_page(merged, sort_field="updated_at", limit=limit)
 
 

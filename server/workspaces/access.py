@@ -13,6 +13,8 @@ from common.errors import NotFoundError, PermissionDeniedError
 from workspaces.models import Branch, Membership, MembershipStatus, Role, Workspace
 
 _ACTIVE_MEMBERSHIPS = Membership.objects.filter(status=MembershipStatus.ACTIVE)
+# Every order list reads these. Built once and without model instances, the query takes less CPU.
+_ACCESS_ROWS = _ACTIVE_MEMBERSHIPS.values_list("workspace_id", "role", "branch_ids")
 
 
 class BranchScope(NamedTuple):
@@ -93,11 +95,17 @@ def filter_accessible_branches(memberships: list[Membership]) -> QuerySet[Branch
 
 def list_branch_scopes(*, user: User, workspace_id: UUID | None, branch_id: UUID | None) -> list[BranchScope]:
     """Return what the user may read, narrowed by the given ids. Archived branches are included for their history."""
-    if branch_id:
-        return [_get_branch_scope(user=user, workspace_id=workspace_id, branch_id=branch_id)]
-    if workspace_id:
-        return _list_membership_scopes(get_membership(user=user, workspace_id=workspace_id))
-    return [scope for membership in filter_active_memberships(user) for scope in _list_membership_scopes(membership)]
+    conditions = {"user_id": user.id, "workspace_id": workspace_id, "workspace__branches": branch_id}
+    rows = list(_ACCESS_ROWS.filter(**{name: value for name, value in conditions.items() if value}))
+    if (workspace_id or branch_id) and not rows:
+        raise NotFoundError
+    scopes = [scope for row in rows for scope in _list_membership_scopes(*row)]
+    if branch_id is None:
+        return scopes
+    for scope in scopes:
+        if scope.branch_id in (None, branch_id):
+            return [BranchScope(scope.workspace_id, branch_id)]
+    raise PermissionDeniedError
 
 
 def _get_branch(branches: QuerySet[Branch], branch_id: UUID) -> Branch:
@@ -107,19 +115,7 @@ def _get_branch(branches: QuerySet[Branch], branch_id: UUID) -> Branch:
         raise NotFoundError from error
 
 
-def _get_branch_scope(*, user: User, workspace_id: UUID | None, branch_id: UUID) -> BranchScope:
-    try:
-        membership = filter_active_memberships(user).get(workspace__branches=branch_id)
-    except Membership.DoesNotExist as error:
-        raise NotFoundError from error
-    if workspace_id and workspace_id != membership.workspace_id:
-        raise NotFoundError
-    if not membership.can_access_branch(branch_id):
-        raise PermissionDeniedError
-    return BranchScope(membership.workspace_id, branch_id)
-
-
-def _list_membership_scopes(membership: Membership) -> list[BranchScope]:
-    if membership.role == Role.OWNER:
-        return [BranchScope(membership.workspace_id, None)]
-    return [BranchScope(membership.workspace_id, branch_id) for branch_id in membership.branch_ids]
+def _list_membership_scopes(workspace_id: UUID, role: str, branch_ids: list[UUID]) -> list[BranchScope]:
+    if role == Role.OWNER:
+        return [BranchScope(workspace_id, None)]
+    return [BranchScope(workspace_id, branch_id) for branch_id in branch_ids]
