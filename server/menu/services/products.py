@@ -33,15 +33,14 @@ def create_product(
     membership = access.lock_menu_for_editor(user=user, workspace_id=workspace_id)
     if access.filter_products().filter(workspace_id=workspace_id).count() >= MAX_PRODUCT_COUNT:
         raise ProductLimitError
-    product = Product(workspace_id=workspace_id, **values)
-    _check_category(product)
+    _check_category(category_id=values["category_id"], workspace_id=workspace_id)
     if available_branch_ids is None:
         available_branch_ids = access.list_accessible_branch_ids(membership)
     # The author has no say at other branches, so the product starts switched off there.
     availability = dict.fromkeys(access.list_workspace_branch_ids(workspace_id), False)
     availability |= resolve_available_branch_ids(membership, available_branch_ids)
 
-    product.save(force_insert=True)
+    product = Product.objects.create(workspace_id=workspace_id, **values)
     save_availability(product, availability)
     if variant_groups:
         replace_variant_groups(product, variant_groups)
@@ -65,7 +64,8 @@ def update_product(
     for field_name, value in changes.items():
         setattr(product, field_name, value)
     check_has_name(product)
-    _check_category(product)
+    if "category_id" in changes:
+        _check_category(category_id=changes["category_id"], workspace_id=product.workspace_id)
     availability: dict[UUID, bool] = {}
     if available_branch_ids is not None:
         availability |= resolve_available_branch_ids(membership, available_branch_ids)
@@ -90,6 +90,6 @@ def delete_product(*, user: User, product_id: UUID) -> None:
     publish_menu_change(product.workspace_id)
 
 
-def _check_category(product: Product) -> None:
-    if not Category.objects.filter(id=product.category_id, workspace_id=product.workspace_id).exists():
+def _check_category(*, category_id: UUID, workspace_id: UUID) -> None:
+    if not Category.objects.filter(id=category_id, workspace_id=workspace_id).exists():
         raise FieldError("categoryId", UNKNOWN_CATEGORY)

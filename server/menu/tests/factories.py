@@ -42,3 +42,9 @@ class VariantOptionFactory(factory.django.DjangoModelFactory):
     name_en = "Large"
     name_ar = "كبير"
     price_delta_qar = Decimal("1.50")
+
+
+def create_products(category, count):
+    return Product.objects.bulk_create(
+        ProductFactory.build_batch(count, workspace=category.workspace, category=category)
+    )
