@@ -22,5 +22,7 @@ export function deleteWorkspaceCache(queryClient: QueryClient, workspaceId: stri
 
 export function deleteBranchCache(queryClient: QueryClient, branch: { id: string; workspaceId: string }): void {
   queryClient.removeQueries({ queryKey: queryKeys.workspaceData(branch.workspaceId), type: 'inactive' });
+  // Products carry the branch's availability and sales counts.
+  void queryClient.resetQueries({ queryKey: queryKeys.products(branch.workspaceId) });
   deleteOrders(queryClient, (order) => order.branchId === branch.id);
 }

@@ -17,3 +17,8 @@ export function getAssignableRoles(role: Role): readonly AssignableRole[] {
 export function canManageTeam(role: Role): boolean {
   return getAssignableRoles(role).length > 0;
 }
+
+/** Staff change availability only. */
+export function canEditMenu(role: Role): boolean {
+  return role !== 'staff';
+}

@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
@@ -6,10 +6,17 @@ import { AppState } from 'react-native';
 import { ApiContext } from '@/src/api/api-context';
 import { createApiClient } from '@/src/api/client';
 import { createQueryClient } from '@/src/api/query-client';
-import { createPersistOptions } from '@/src/api/query-persistence';
+import { createPersistOptions, persistMenus } from '@/src/api/query-persistence';
 import { endSession } from '@/src/api/session';
 import { showErrorToast } from '@/src/components/show-error-toast';
 import { useServices } from '@/src/services/services-context';
+
+function MenuPersistence() {
+  const queryClient = useQueryClient();
+  const isRestoring = useIsRestoring();
+  useEffect(() => (isRestoring ? undefined : persistMenus(queryClient)), [isRestoring, queryClient]);
+  return null;
+}
 
 /** Provides the API client and the persisted query cache, and tells the cache about network and app state. */
 export function DataProvider({ children }: PropsWithChildren) {
@@ -36,6 +43,7 @@ export function DataProvider({ children }: PropsWithChildren) {
 
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <MenuPersistence />
       <ApiContext value={api}>{children}</ApiContext>
     </PersistQueryClientProvider>
   );

@@ -19,6 +19,13 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-sse', () => jest.requireActual('./fake-event-source').FakeEventSource);
+// The measurements of FlashList's own `jestSetup`, which also replaces the list with an export that 2.0.2 lacks.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 72 }),
+}));
 jest.mock('expo-haptics');
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

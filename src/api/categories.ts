@@ -1,0 +1,71 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { useApi } from './api-context';
+import { getBody } from './client';
+import { useListCache } from './list-cache';
+import { queryKeys } from './query-keys';
+import type { Category } from './schema';
+import { useWorkspace } from './workspaces';
+
+export type CategoryNames = Pick<Category, 'nameEn' | 'nameAr'>;
+
+/** The categories of the selected workspace, in menu order. */
+export function useCategories() {
+  const api = useApi();
+  const { id } = useWorkspace();
+  return useQuery({
+    queryKey: queryKeys.categories(id),
+    queryFn: () => getBody(api.GET('/workspaces/{id}/categories', { params: { path: { id } } })),
+  });
+}
+
+export function useCreateCategory() {
+  const api = useApi();
+  const { id } = useWorkspace();
+  const categories = useListCache<Category>(queryKeys.categories(id));
+  return useMutation({
+    mutationFn: (body: CategoryNames) =>
+      getBody(api.POST('/workspaces/{id}/categories', { params: { path: { id } }, body })),
+    onSuccess: categories.saveItem,
+    // A request that timed out may have created the category.
+    onError: categories.refetch,
+  });
+}
+
+export function useRenameCategory() {
+  const api = useApi();
+  const categories = useListCache<Category>(queryKeys.categories(useWorkspace().id));
+  return useMutation({
+    mutationFn: ({ id, ...body }: CategoryNames & { id: string }) =>
+      getBody(api.PATCH('/categories/{id}', { params: { path: { id } }, body })),
+    onSuccess: categories.saveItem,
+    onError: categories.refetch,
+  });
+}
+
+export function useDeleteCategory(id: string) {
+  const api = useApi();
+  const categories = useListCache<Category>(queryKeys.categories(useWorkspace().id));
+  return useMutation({
+    mutationFn: () => api.DELETE('/categories/{id}', { params: { path: { id } } }),
+    onSuccess: () => categories.removeItem(id),
+    onError: categories.refetch,
+  });
+}
+
+/** While a save is pending, `variables` holds the requested order. Saves run in sequence, so the last one wins. */
+export function useReorderCategories() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { id } = useWorkspace();
+  const queryKey = queryKeys.categories(id);
+  return useMutation({
+    scope: { id: `category-order:${id}` },
+    mutationFn: (categories: Category[]) => {
+      const body = { ids: categories.map((category) => category.id) };
+      return getBody(api.PUT('/workspaces/{id}/categories/order', { params: { path: { id } }, body }));
+    },
+    onSuccess: (categories) => queryClient.setQueryData(queryKey, categories),
+    onSettled: () => void queryClient.invalidateQueries({ queryKey }),
+  });
+}
