@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/src/lib/use-is-online';
-import { tones } from '@/src/theme/colors';
+import { colors, tones } from '@/src/theme/colors';
 import { interactionStyles } from '@/src/theme/motion';
 import { radii, spacing } from '@/src/theme/spacing';
 
 import { Banner } from './banner';
+import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { PillButton } from './pill-button';
 import { RemoteImage } from './remote-image';
@@ -18,7 +19,7 @@ const PREVIEWS = {
   logo: { size: 72, radius: radii.tile, fallbackIcon: 'storefront-outline' },
   banner: { size: 72, width: 128, radius: radii.tile, fallbackIcon: 'image-outline' },
   avatar: { size: 72, radius: radii.full, fallbackIcon: 'person-outline' },
-  product: { size: 120, radius: radii.sheet, fallbackIcon: 'fast-food-outline' },
+  product: { size: 148, radius: radii.sheet, fallbackIcon: 'fast-food-outline' },
 } as const;
 
 export interface ImageFieldProps {
@@ -38,7 +39,10 @@ export function ImageField({ label, value, onChange, shape, error, hint, onBusyC
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { pickImage, clearFailure, isBusy, failure } = useImageUpload(onChange);
-  const idleLabel = t(value ? 'forms.image.change' : 'forms.image.choose');
+  const isCentered = shape === 'product';
+  const idleLabel = isCentered
+    ? t(value ? 'product.changePhoto' : 'product.addPhoto')
+    : t(value ? 'forms.image.change' : 'forms.image.choose');
   const buttonLabel = isBusy ? t('forms.image.uploading') : idleLabel;
 
   const reportBusy = useEffectEvent((isNowBusy: boolean) => onBusyChange?.(isNowBusy));
@@ -55,14 +59,28 @@ export function ImageField({ label, value, onChange, shape, error, hint, onBusyC
 
   return (
     <View style={styles.field}>
-      <View>
-        <Text variant="label">{label}</Text>
-        {!!hint && !error && <Text variant="detail">{hint}</Text>}
-      </View>
-      <View style={styles.row}>
-        <View style={isBusy && interactionStyles.disabled}>
-          <RemoteImage uri={value} {...PREVIEWS[shape]} />
+      {!isCentered && (
+        <View>
+          <Text variant="label">{label}</Text>
+          {!!hint && !error && <Text variant="detail">{hint}</Text>}
         </View>
+      )}
+      <View style={isCentered ? styles.column : styles.row}>
+        {/* Screen readers use the labelled button, which has the same action. */}
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={isBusy || !isOnline}
+          onPress={pickImage}
+          style={({ pressed }) => [pressed && interactionStyles.pressed, isBusy && interactionStyles.disabled]}
+        >
+          <RemoteImage uri={value} {...PREVIEWS[shape]} />
+          {isCentered && (
+            <View style={styles.badge}>
+              <Icon name="camera" size={17} color={colors.onBrand} />
+            </View>
+          )}
+        </Pressable>
         <View style={styles.actions}>
           <PillButton
             label={buttonLabel}
@@ -95,5 +113,19 @@ const styles = StyleSheet.create({
   field: { gap: spacing.sm },
   // The actions wrap below the preview at large font sizes.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  column: { alignItems: 'center', gap: spacing.md },
+  badge: {
+    position: 'absolute',
+    end: -spacing.xs,
+    bottom: -spacing.xs,
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.page,
+    backgroundColor: colors.brand,
+  },
   actions: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -6,23 +6,12 @@ import type { MemberAccess } from '@/src/api/team';
 import { useWorkspace } from '@/src/api/workspaces';
 import { Chip } from '@/src/components/chip';
 import { ChipGroup } from '@/src/components/chip-group';
+import { FieldError } from '@/src/components/field-error';
 import { FormCard } from '@/src/components/form-card';
 import { Note } from '@/src/components/note';
-import { Text } from '@/src/components/text';
-import { useAnnouncement } from '@/src/components/use-announcement';
 import { useLanguage } from '@/src/i18n/use-language';
 import { localizeName } from '@/src/lib/language';
 import { getAssignableRoles } from '@/src/lib/roles';
-
-function ChoiceError({ message }: { message: string | undefined }) {
-  useAnnouncement(message);
-  if (!message) return null;
-  return (
-    <Text variant="error" role="alert">
-      {message}
-    </Text>
-  );
-}
 
 /** Requires a `FormProvider` whose values include `role`. */
 export function RoleField() {
@@ -43,7 +32,7 @@ export function RoleField() {
         ))}
       </ChipGroup>
       <Note icon="shield-checkmark-outline" text={t(`team.access.roleNotes.${field.value}`)} />
-      <ChoiceError message={fieldState.error?.message} />
+      <FieldError message={fieldState.error?.message} />
     </FormCard>
   );
 }
@@ -73,7 +62,7 @@ export function BranchesField({ branches, description }: { branches: Branch[]; d
           />
         ))}
       </ChipGroup>
-      <ChoiceError message={fieldState.error?.message} />
+      <FieldError message={fieldState.error?.message} />
     </FormCard>
   );
 }

@@ -1,0 +1,1 @@
+export { EditProductScreen as default } from '@/src/features/menu/editor/edit-product-screen';
