@@ -9,7 +9,7 @@ from menu.errors import CategoriesChangedError, CategoryLimitError, CategoryNotE
 from menu.events import publish_menu_change
 from menu.limits import MAX_CATEGORY_COUNT
 from menu.models import Category
-from menu.rules import check_has_name
+from menu.rules import apply_changes
 from menu.selectors import list_categories
 
 
@@ -28,9 +28,7 @@ def create_category(*, user: User, workspace_id: UUID, values: dict[str, Any]) -
 @transaction.atomic
 def update_category(*, user: User, category_id: UUID, changes: dict[str, Any]) -> Category:
     _, category = lock_record_for_editor(user=user, records=Category.objects.all(), record_id=category_id)
-    for field_name, value in changes.items():
-        setattr(category, field_name, value)
-    check_has_name(category)
+    apply_changes(category, changes)
     category.save(update_fields=changes.keys())
     publish_menu_change(category.workspace_id)
     return category

@@ -9,7 +9,7 @@ from menu.errors import UNKNOWN_CATEGORY, ProductLimitError
 from menu.events import publish_menu_change
 from menu.limits import MAX_PRODUCT_COUNT
 from menu.models import Category, Product
-from menu.rules import check_has_name
+from menu.rules import apply_changes
 from menu.services.availability import (
     resolve_availability_changes,
     resolve_available_branch_ids,
@@ -61,9 +61,7 @@ def update_product(
     membership, product = access.lock_record_for_editor(
         user=user, records=access.filter_products(), record_id=product_id
     )
-    for field_name, value in changes.items():
-        setattr(product, field_name, value)
-    check_has_name(product)
+    apply_changes(product, changes)
     if "category_id" in changes:
         _check_category(category_id=changes["category_id"], workspace_id=product.workspace_id)
     availability: dict[UUID, bool] = {}

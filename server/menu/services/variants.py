@@ -2,10 +2,12 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 
 from accounts.models import User
 from common.i18n import Message
@@ -13,8 +15,10 @@ from menu.access import filter_variant_groups, lock_record_for_editor
 from menu.errors import DUPLICATE_ENTRY, UNKNOWN_GROUP, UNKNOWN_OPTION
 from menu.events import publish_menu_change
 from menu.models import Product, VariantGroup, VariantOption
-from menu.rules import check_has_name, check_selection_range
+from menu.rules import apply_changes, check_selection_range
 from workspaces.errors import FieldError
+
+OPTION_FIELDS = ["name_en", "name_ar", "price_delta_qar", "sort_index"]
 
 
 @transaction.atomic
@@ -22,14 +26,12 @@ def update_variant_group(
     *, user: User, group_id: UUID, options: list[dict[str, Any]] | None = None, **changes: Any
 ) -> VariantGroup:
     _, group = lock_record_for_editor(user=user, records=filter_variant_groups(), record_id=group_id)
-    for field_name, value in changes.items():
-        setattr(group, field_name, value)
+    apply_changes(group, changes)
     stored_option_ids = set(group.options.values_list("id", flat=True))
-    check_has_name(group)
     check_selection_range(group, option_count=len(stored_option_ids if options is None else options))
     if options is not None:
         _check_ids(options, stored_ids=stored_option_ids, path="options", unknown_message=UNKNOWN_OPTION)
-        _replace_options(_build_options(group, options), stored_ids=stored_option_ids)
+        _replace_options(_build_options(group, options), stored=group.options.all())
     group.save(update_fields=changes.keys())
     publish_menu_change(group.workspace_id)
     return group
@@ -43,7 +45,7 @@ def delete_variant_group(*, user: User, group_id: UUID) -> None:
 
 
 def replace_variant_groups(product: Product, entries: list[dict[str, Any]]) -> None:
-    """Run it in the transaction that saves `product`. Its query count does not depend on `entries`."""
+    """Run it in the transaction that saves `product`. Its query count does not grow with `entries`."""
     stored_group_ids = set(product.variant_groups.values_list("id", flat=True))
     stored_option_ids = _get_option_ids_by_group(stored_group_ids)
     _check_ids(entries, stored_ids=stored_group_ids, path="variantGroups", unknown_message=UNKNOWN_GROUP)
@@ -70,7 +72,7 @@ def replace_variant_groups(product: Product, entries: list[dict[str, Any]]) -> N
         unique_fields=["id"],
         update_fields=["name_en", "name_ar", "required", "min_selections", "max_selections", "sort_index"],
     )
-    _replace_options(options, stored_ids=set().union(*stored_option_ids.values()))
+    _replace_options(options, stored=VariantOption.objects.filter(group_id__in=stored_group_ids))
     VariantGroup.objects.filter(id__in=stored_group_ids - {group.id for group in groups}).delete()
 
 
@@ -98,11 +100,10 @@ def _build_options(group: VariantGroup, entries: list[dict[str, Any]]) -> list[V
     return [VariantOption(group_id=group.id, sort_index=index, **entry) for index, entry in enumerate(entries)]
 
 
-def _replace_options(options: list[VariantOption], *, stored_ids: set[UUID]) -> None:
-    VariantOption.objects.filter(id__in=stored_ids - {option.id for option in options}).delete()
-    VariantOption.objects.bulk_create(
-        options,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=["name_en", "name_ar", "price_delta_qar", "sort_index"],
-    )
+def _replace_options(options: list[VariantOption], *, stored: QuerySet[VariantOption]) -> None:
+    """Write only the differences, because a save sends up to 2,000 options and usually changes few."""
+    stored_values = {row[0]: row[1:] for row in stored.values_list("id", *OPTION_FIELDS)}
+    get_values = attrgetter(*OPTION_FIELDS)
+    changed = [option for option in options if get_values(option) != stored_values.get(option.id)]
+    stored.filter(id__in=stored_values.keys() - {option.id for option in options}).delete()
+    VariantOption.objects.bulk_create(changed, update_conflicts=True, unique_fields=["id"], update_fields=OPTION_FIELDS)
