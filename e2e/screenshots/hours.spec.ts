@@ -56,6 +56,7 @@ describeInEachLanguage(() => {
     await capture('hours-time-picker');
 
     await app.getDialogButton(app.t('components.close')).click();
+    await expect(app.page.getByRole('dialog')).toHaveCount(0);
     await scrollToTop(app.page.getByRole('heading', { name: app.t('hours.overrides.title') }));
     await capture('hours-overrides');
 

@@ -1,7 +1,15 @@
 export const hours = {
   title: 'Opening hours',
   description: 'Qatar time. Tap a day to change it.',
-  weekdays: { 0: 'Sunday', 1: 'Monday', 2: 'Tuesday', 3: 'Wednesday', 4: 'Thursday', 5: 'Friday', 6: 'Saturday' },
+  weekdays: {
+    '0': 'Sunday',
+    '1': 'Monday',
+    '2': 'Tuesday',
+    '3': 'Wednesday',
+    '4': 'Thursday',
+    '5': 'Friday',
+    '6': 'Saturday',
+  },
   openOnDay: 'Open on {{day}}',
   closed: 'Closed',
   allDay: 'Open 24 hours',

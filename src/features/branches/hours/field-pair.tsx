@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldError } from '@/src/components/field-error';
 import { spacing } from '@/src/theme/spacing';
-
-import { FieldError } from './field-error';
 
 /** The two ends of a range side by side, above the error that concerns them both. */
 export function FieldPair({ error, children }: { error?: string; children: ReactNode }) {

@@ -126,7 +126,7 @@ test('a break that falls outside new hours shows its error before saving', async
 });
 
 test("a collapsed day shows the form's error", () => {
-  renderEditor({ 2: DAYTIME }, { 2: { open: { message: 'Refused by the server' } } });
+  renderEditor({ 2: DAYTIME }, [undefined, undefined, { open: { message: 'Refused by the server' } }]);
 
   expect(screen.getByRole('alert')).toHaveTextContent('Refused by the server');
 });

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import { get } from 'react-hook-form';
 
 import type { DayHours } from '@/src/api/schema';
 
@@ -8,8 +7,9 @@ import { listBreakProblems } from './hours-rules';
 /** A subtree of react-hook-form's errors. */
 export type FormErrors = object | undefined;
 
-export function getErrorsAt(errors: FormErrors, path: string | number): FormErrors {
-  return get(errors, String(path)) as FormErrors;
+/** react-hook-form's `get` returns nothing from an array, and the errors of days and periods are arrays. */
+export function getErrorsAt(errors: FormErrors, key: string | number): FormErrors {
+  return (errors as Record<string, FormErrors> | undefined)?.[key];
 }
 
 /** The first message at any depth of `errors`. */
@@ -24,7 +24,7 @@ export function findErrorMessage(errors: unknown): string | undefined {
 /** One entry for each break. A broken rule shows before the first save, because Save may be a screen away. */
 export function listBreakErrors(t: TFunction, hours: DayHours, errors: FormErrors): (string | undefined)[] {
   return listBreakProblems(hours).map((problem, index) =>
-    problem ? t(`hours.problems.${problem}`) : findErrorMessage(getErrorsAt(errors, `breaks.${index}`)),
+    problem ? t(`hours.problems.${problem}`) : findErrorMessage(getErrorsAt(getErrorsAt(errors, 'breaks'), index)),
   );
 }
 

@@ -72,6 +72,15 @@ test.each([
   expect(screen.getByRole('alert')).toHaveTextContent('Refused');
 });
 
+test('each period shows its own error from the form', () => {
+  const errors = [{ endDate: { message: 'First refusal' } }, { startDate: { message: 'Second refusal' } }];
+
+  renderEditor([RAMADAN, buildOverride('2027-03-10', '2027-03-12')], errors);
+
+  expect(screen.getByText('First refusal')).toBeVisible();
+  expect(screen.getByText('Second refusal')).toBeVisible();
+});
+
 test('a period that is closed and opened again keeps its hours', async () => {
   renderEditor([RAMADAN]);
   await pressButton(/^8 Feb/);

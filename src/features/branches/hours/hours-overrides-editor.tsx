@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DayHours, HoursOverride } from '@/src/api/schema';
+import { FieldError } from '@/src/components/field-error';
 import { FormCard } from '@/src/components/form-card';
 import { Note } from '@/src/components/note';
 import { PillButton } from '@/src/components/pill-button';
@@ -10,7 +11,6 @@ import { MINUTE_MS } from '@/src/lib/duration';
 import { useServerTime } from '@/src/lib/use-server-time';
 import { spacing } from '@/src/theme/spacing';
 
-import { FieldError } from './field-error';
 import { findErrorMessage, getErrorsAt, type FormErrors } from './hours-errors';
 import { createOverride, RAMADAN_HOURS } from './hours-presets';
 import { listDatesProblems, MAX_OVERRIDE_COUNT } from './hours-rules';

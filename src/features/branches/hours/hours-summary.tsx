@@ -68,12 +68,12 @@ export function HoursSummary({ hours, overrides }: { hours: WeeklyHours; overrid
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingVertical: spacing.sm,
     borderTopWidth: 1,
     borderTopColor: colors.separator,
   },
   title: { flexShrink: 1 },
-  lines: { flexShrink: 1 },
+  lines: { flexGrow: 1, flexShrink: 1 },
 });

@@ -6,7 +6,6 @@ import { Chip } from '@/src/components/chip';
 import { ChipGroup } from '@/src/components/chip-group';
 import { DateField } from '@/src/components/date-field';
 import { IconButton } from '@/src/components/icon-button';
-import { StatusPill } from '@/src/components/status-pill';
 import { getQatarDate } from '@/src/lib/qatar-time';
 import { tones } from '@/src/theme/colors';
 
@@ -34,6 +33,7 @@ export function OverrideRow({ value, datesProblem, errors, nowMs, onChange, onRe
   const { startDate, endDate, hours } = value;
   const [hoursBeforeClosing, setHoursBeforeClosing] = useState(DEFAULT_HOURS);
   const today = getQatarDate(nowMs);
+  const hasEnded = !datesProblem && endDate < today;
   const hoursErrors = getErrorsAt(errors, 'hours');
   // A new period has no dates yet, which becomes an error only on saving.
   const datesError =
@@ -50,18 +50,15 @@ export function OverrideRow({ value, datesProblem, errors, nowMs, onChange, onRe
     <ScheduleRow
       {...rowProps}
       title={hasDates(value) ? formatOverrideDates(t, value, nowMs) : t('hours.overrides.untitled')}
-      summaryLines={formatDayLines(t, hours)}
+      summaryLines={hasEnded ? [t('hours.overrides.ended')] : formatDayLines(t, hours)}
       error={datesError ?? findDayError(t, hours, hoursErrors)}
       trailing={
-        <>
-          {!datesProblem && endDate < today && <StatusPill tone="neutral" label={t('hours.overrides.ended')} />}
-          <IconButton
-            icon="trash-outline"
-            color={tones.error.foreground}
-            label={t('hours.overrides.remove')}
-            onPress={onRemove}
-          />
-        </>
+        <IconButton
+          icon="trash-outline"
+          color={tones.error.foreground}
+          label={t('hours.overrides.remove')}
+          onPress={onRemove}
+        />
       }
     >
       <FieldPair error={datesError}>

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { FieldError } from '@/src/components/field-error';
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
 import { colors } from '@/src/theme/colors';
 import { interactionStyles } from '@/src/theme/motion';
 import { spacing } from '@/src/theme/spacing';
-
-import { FieldError } from './field-error';
 
 interface ScheduleRowProps {
   title: string;
