@@ -62,7 +62,6 @@ describeInEachLanguage(() => {
 
     await selectSection(app, 'general');
     await app.getButton(app.t('branches.archive.label')).click();
-    await app.getButton(app.t('branches.archive.keep')).scrollIntoViewIfNeeded();
     await capture('branch-archive-confirmation');
 
     await app.getButton(app.t('branches.archive.keep')).click();

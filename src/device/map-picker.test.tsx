@@ -39,7 +39,7 @@ test.each(['press', 'poiClick'])('reports the coordinates of a %s event', (event
 test('reports where the marker was dropped', () => {
   const onPinChange = jest.fn();
 
-  fireEvent(renderMap({ pin: PIN, onPinChange }).marker, 'dragEnd', MAP_EVENT);
+  fireEvent(renderMap({ pin: PIN, onPinChange }).marker!, 'dragEnd', MAP_EVENT);
 
   expect(onPinChange).toHaveBeenCalledWith({ lat: 25.39, lng: 51.53 });
 });

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useArchiveBranch } from '@/src/api/branches';
 import type { Branch } from '@/src/api/schema';
-import type { BannerContent } from '@/src/components/banner';
+import { Banner, type BannerContent } from '@/src/components/banner';
+import { Button } from '@/src/components/button';
 import { DeleteConfirmation } from '@/src/components/delete-confirmation';
 import { useActionSubmit } from '@/src/components/use-action-submit';
 import { useLanguage } from '@/src/i18n/use-language';
@@ -17,10 +18,9 @@ interface ArchiveBranchProps {
   isConfirming: boolean;
   onConfirmingChange(isConfirming: boolean): void;
   onArchived(message: string): void;
-  onRefused(refusal: BannerContent): void;
 }
 
-export function ArchiveBranch({ branch, onArchived, onRefused, ...confirmationProps }: ArchiveBranchProps) {
+export function ArchiveBranch({ branch, onArchived, ...confirmationProps }: ArchiveBranchProps) {
   const { t } = useTranslation();
   const name = isolateText(localizeName(branch, useLanguage()));
   const archiveBranch = useArchiveBranch(branch.id);
@@ -44,12 +44,23 @@ export function ArchiveBranch({ branch, onArchived, onRefused, ...confirmationPr
       await archiveBranch.mutateAsync();
       onArchived(t('branches.archive.done', { name }));
     } catch (error) {
-      const refusal = describeRefusal(error);
-      if (!refusal) throw error;
-      onRefused(refusal);
+      if (!describeRefusal(error)) throw error;
     }
   }, t('branches.missing.title'));
 
+  const refusal = describeRefusal(archiveBranch.error);
+  if (refusal) {
+    return (
+      <>
+        <Banner {...refusal} />
+        <Button
+          variant="outline"
+          label={t('branches.archive.keep')}
+          onPress={() => confirmationProps.onConfirmingChange(false)}
+        />
+      </>
+    );
+  }
   return (
     <DeleteConfirmation
       {...confirmationProps}

@@ -18,6 +18,9 @@ import { useServerTime } from '@/src/lib/use-server-time';
 import { colors } from '@/src/theme/colors';
 import { radii, sizes, spacing } from '@/src/theme/spacing';
 
+/** Most Arabic place names start with it, which would give their branches the same initial. */
+const ARABIC_ARTICLE = /^ال/;
+
 function describeOpenState(t: TFunction, { openState, nextOpeningAt, openStateChangesAt }: Branch, nowMs: number) {
   const changesAt = openState === 'closed' ? nextOpeningAt : openStateChangesAt;
   if (openState === 'paused' || !changesAt) return t(`branches.state.${openState}`);
@@ -31,16 +34,17 @@ function BranchCardContent({ branch, isLink }: { branch: Branch; isLink: boolean
   const name = localizeName(branch, useLanguage());
   const nowMs = useServerTime(MINUTE_MS);
   const prepDuration = formatDuration(branch.prepMinutes);
+  const isAreaShown = !['', branch.nameEn, branch.nameAr].includes(branch.area);
 
   return (
     <>
       <View style={styles.heading}>
-        <Avatar name={name} seed={branch.id} size={52} shape="tile" />
+        <Avatar name={name.replace(ARABIC_ARTICLE, '')} seed={branch.id} size={52} shape="tile" />
         <View style={styles.texts}>
           <Text variant="itemTitle" numberOfLines={isLink ? 2 : undefined}>
             {name}
           </Text>
-          {!!branch.area && branch.area !== name && (
+          {isAreaShown && (
             <Text variant="label" numberOfLines={isLink ? 1 : undefined}>
               {branch.area}
             </Text>

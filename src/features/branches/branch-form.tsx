@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { BranchFields } from '@/src/api/branches';
 import type { Branch } from '@/src/api/schema';
 import { useWorkspace } from '@/src/api/workspaces';
-import { Banner, type BannerContent } from '@/src/components/banner';
+import { Banner } from '@/src/components/banner';
 import { Button } from '@/src/components/button';
 import { Chip } from '@/src/components/chip';
 import { ChipGroup } from '@/src/components/chip-group';
@@ -38,7 +38,6 @@ export function BranchForm({ branch, saveBranch }: BranchFormProps) {
   const language = useLanguage();
   const isOwner = useWorkspace().role === 'owner';
   const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
-  const [archiveRefusal, setArchiveRefusal] = useState<BannerContent | null>(null);
   const savedValues = toFormValues(branch ?? NEW_BRANCH);
   const form = useForm({
     resolver: zodResolver(createBranchSchema(t, language)),
@@ -61,20 +60,22 @@ export function BranchForm({ branch, saveBranch }: BranchFormProps) {
     returnToBranches();
   }
 
-  function showArchiveRefusal(refusal: BannerContent): void {
-    setIsConfirmingArchive(false);
-    setArchiveRefusal(refusal);
-  }
-
   const { buttonProps, formError } = useFormSubmit(form, async (values) => {
     const fields = toBranchFields(values);
     await saveBranch({ fields, changedFields: pickChangedFields(fields, form.getValues(), savedValuesRef.current) });
     leaveWithToast(t(branch ? 'branches.saved' : 'branches.added'));
   });
   const errorMessage = invalidSections.length > 0 ? t('branches.invalid') : formError;
-  const hasArchive = branch && isOwner && section.name === 'general';
 
-  const footer = (
+  const archiveControl = branch && isOwner && section.name === 'general' && (
+    <ArchiveBranch
+      branch={branch}
+      isConfirming={isConfirmingArchive}
+      onConfirmingChange={setIsConfirmingArchive}
+      onArchived={leaveWithToast}
+    />
+  );
+  const saveControl = (
     <>
       {errorMessage && <Banner tone="error" title={errorMessage} />}
       <Button icon="checkmark" label={t(branch ? 'branches.save' : 'branches.add')} {...buttonProps} />
@@ -86,7 +87,8 @@ export function BranchForm({ branch, saveBranch }: BranchFormProps) {
       title={branch ? localizeName(branch, language) : t('branches.newTitle')}
       subtitle={branch && t(`common.branchState.${branch.openState}`)}
       hasBackButton
-      footer={!(hasArchive && isConfirmingArchive) && footer}
+      // At the end of this long form, the question and its refusal would open below the visible area.
+      footer={isConfirmingArchive && archiveControl ? archiveControl : saveControl}
     >
       <ChipGroup isScrollable>
         {BRANCH_SECTIONS.map((option) => (
@@ -102,16 +104,7 @@ export function BranchForm({ branch, saveBranch }: BranchFormProps) {
       <FormProvider {...form}>
         <SectionFields />
       </FormProvider>
-      {hasArchive && archiveRefusal && !isConfirmingArchive && <Banner {...archiveRefusal} />}
-      {hasArchive && (
-        <ArchiveBranch
-          branch={branch}
-          isConfirming={isConfirmingArchive}
-          onConfirmingChange={setIsConfirmingArchive}
-          onArchived={leaveWithToast}
-          onRefused={showArchiveRefusal}
-        />
-      )}
+      {!isConfirmingArchive && archiveControl}
       {discardSheet}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useBranches } from '@/src/api/branches';
 import type { Branch } from '@/src/api/schema';
@@ -11,6 +12,7 @@ import { RoundButton } from '@/src/components/round-button';
 import { Screen } from '@/src/components/screen';
 import { SearchField } from '@/src/components/search-field';
 import { matchesSearch } from '@/src/lib/search-text';
+import { spacing } from '@/src/theme/spacing';
 
 import { BranchLink } from './branch-card';
 import { openNewBranchForm } from './branch-navigation';
@@ -72,7 +74,9 @@ export function BranchesScreen() {
           <>
             {isOwner && isAtLimit && <Note text={t('branches.limitReached', { limit: MAX_BRANCH_COUNT })} />}
             {(branchCount >= MIN_SEARCHABLE_BRANCH_COUNT || searchText !== '') && (
-              <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('branches.search')} />
+              <View style={styles.search}>
+                <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('branches.search')} />
+              </View>
             )}
           </>
         }
@@ -91,3 +95,7 @@ export function BranchesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingTop: spacing.sm },
+});

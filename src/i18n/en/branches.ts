@@ -36,7 +36,7 @@ export const branches = {
   },
   preparation: {
     title: 'Pickup',
-    description: 'Sets the earliest pickup time that customers can choose',
+    description: 'Sets the earliest pickup time for customers',
     label: 'Preparation time',
     unit: 'min',
     invalid: 'Enter whole minutes from 1 to {{max}}',
