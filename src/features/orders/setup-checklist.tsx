@@ -35,7 +35,7 @@ function listSteps(branch: Branch | undefined): SetupStep[] {
       name: 'hasTeam',
       icon: 'people-outline',
       href: branch && '/team/invite',
-      isBranchMissing: !hasBranch,
+      isBranchMissing: !branch,
     },
   ];
 }
