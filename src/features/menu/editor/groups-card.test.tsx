@@ -44,6 +44,18 @@ test('Required raises the minimum to 1', async () => {
   expect(screen.getByLabelText('Minimum')).toHaveDisplayValue('1');
 });
 
+test.each([
+  ['2', ['Customers must choose 1 to 2.']],
+  ['3', []],
+])('a maximum of %s with two options is explained as %j', async (max, expectedTexts) => {
+  await openEditor();
+  await pressButton(/^Size/);
+
+  await fillField('Maximum', max);
+
+  expect(screen.queryAllByText(/^Customers must/).flatMap(({ children }) => children)).toEqual(expectedTexts);
+});
+
 test('a maximum above the option count reopens its group and blocks the save', async () => {
   const api = await openEditor();
   await pressButton(/^Size/);

@@ -19,7 +19,9 @@ export function SelectionRuleFields({ path }: { path: GroupPath }) {
   const { control, setValue, revalidateFields } = useProductFields();
   const [required, minText, maxText] = useWatch({ control, name: [`${path}.required`, `${path}.min`, `${path}.max`] });
   const min = parseCount(minText);
-  const ruleText = describeSelectionRule(t, required, min, parseCount(maxText));
+  const max = parseCount(maxText);
+  const optionCount = useWatch({ control, name: `${path}.options`, compute: (options) => options.length });
+  const ruleText = max <= optionCount ? describeSelectionRule(t, required, min, max) : undefined;
   const revalidateBounds = () => revalidateFields(`${path}.min`, `${path}.max`);
 
   function changeRequirement(requirement: (typeof REQUIREMENTS)[number]): void {
