@@ -5,8 +5,12 @@ import { chunkedStorage, MAX_CHUNKED_VALUE_BYTES } from './chunked-storage';
 /** Three million bytes. The first letter puts a surrogate pair across every even index. */
 const LARGE_VALUE = `a${'🍔'.repeat(750_000)}`;
 
+async function listKeys(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 async function readChunks(): Promise<Buffer[]> {
-  const entries = await AsyncStorage.multiGet((await AsyncStorage.getAllKeys()).filter((key) => key !== 'menu'));
+  const entries = await AsyncStorage.multiGet(await listKeys('menu/'));
   return entries.map(([, value]) => Buffer.from(String(value)));
 }
 
@@ -43,5 +47,5 @@ test('an interrupted write reads as no value', async () => {
 test('a removal during a write leaves nothing', async () => {
   await Promise.all([chunkedStorage.setItem('menu', LARGE_VALUE), chunkedStorage.removeItem('menu')]);
 
-  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(await listKeys('menu')).toEqual([]);
 });

@@ -53,9 +53,10 @@ export function createPersistOptions(): PersistQueryClientProviderProps['persist
   };
 }
 
-function isMenuChange(event: QueryCacheNotifyEvent): boolean {
-  const isDataChange = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
-  return isDataChange && isMenuKey(event.query.queryKey);
+function isDataChange(event: QueryCacheNotifyEvent): boolean {
+  if (event.type !== 'updated') return event.type === 'removed';
+  const isReset = event.action.type === 'setState' && event.query.state.data === undefined;
+  return event.action.type === 'success' || isReset;
 }
 
 /** The user can sign out or lose a workspace while its menu is being read from storage. */
@@ -88,7 +89,8 @@ export function persistMenus(queryClient: QueryClient): () => void {
     () => undefined,
   );
   return queryClient.getQueryCache().subscribe((event) => {
-    if (isMenuChange(event)) void restoration.then(() => persistQueryClientSave(options));
+    if (!isMenuKey(event.query.queryKey) || !isDataChange(event)) return;
+    void restoration.then(() => persistQueryClientSave(options));
   });
 }
 

@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// Generating this mock reinstalls Expo's `fetch`, so it must happen before a test installs its fake API.
+import 'expo-haptics';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';

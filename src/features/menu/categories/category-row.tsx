@@ -54,7 +54,7 @@ export function CategoryRow({ category, productCount, isFirst, isLast, onMove, o
           <Text variant="itemTitle">{name}</Text>
           <Text variant="caption">{t('menu.productCount', { count: productCount })}</Text>
         </View>
-        {isOnline && <Icon name="pencil-outline" size={19} color={colors.tertiary} />}
+        {isOnline && <Icon name="create-outline" size={20} color={colors.tertiary} />}
       </Pressable>
       {isOnline && (
         <IconButton
