@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: 0,
     includeFontPadding: false,
     // The box draws the focus indicator.
     outlineStyle: 'solid',

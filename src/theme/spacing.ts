@@ -16,6 +16,7 @@ export const sizes = {
   roundButton: 46,
   cardPadding: 14,
   contentMaxWidth: 720,
+  wideContentMaxWidth: 1180,
   formMaxWidth: 620,
   authMaxWidth: 440,
 } as const;
