@@ -28,6 +28,6 @@ export default defineConfig({
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
-    { name: 'screenshots', testDir: 'screenshots', use: { deviceScaleFactor: 2 } },
+    { name: 'screenshots', testDir: 'screenshots', timeout: 180_000, use: { deviceScaleFactor: 2 } },
   ],
 });
