@@ -325,6 +325,152 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /branches/{id}/busy:
+    put:
+      operationId: startBusyPeriod
+      description: Add preparation time for one hour from now. For the owner and the
+        branch's managers.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - branches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BranchBusyRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: endBusyPeriod
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - branches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /branches/{id}/pause:
+    put:
+      operationId: pauseBranch
+      description: Refuse new orders, replacing any current pause. For the owner and
+        the branch's managers.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - branches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BranchPauseRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+    delete:
+      operationId: resumeBranch
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - branches
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Branch'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /categories/{id}:
     get:
       operationId: getCategory
@@ -1149,6 +1295,12 @@ paths:
           minLength: 1
           maxLength: 200
       - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+        description: The Qatar date on which done orders finished.
+      - in: query
         name: limit
         schema:
           type: integer
@@ -1231,10 +1383,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /orders/{id}/delay:
+    post:
+      operationId: delayOrder
+      description: |-
+        Add `minutes` to the `estimatedReadyAt` of an accepted or preparing order.
+
+        Fails with 409 `order_changed`, or with 422 `delay_limit_reached` beyond 60 minutes after `pickupAt`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OrderDelayRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /orders/{id}/history:
     get:
       operationId: listOrderHistory
-      description: List the order's status changes, oldest first.
+      description: List the order's status changes and delays, oldest first.
       parameters:
       - in: path
         name: id
@@ -1611,6 +1806,47 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /variant-options/{id}/availability:
+    put:
+      operationId: setOptionAvailability
+      description: Switch the option on or off at one of the caller's branches, and
+        return its product. Staff may do this.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - variant-options
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AvailabilityUpdateRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Product'
+          description: ''
         4XX:
           description: The request was refused; `code` gives the reason.
           content:
@@ -2290,7 +2526,7 @@ components:
           - string
           - 'null'
           format: date-time
-          description: When the product becomes available by itself.
+          description: When it becomes available by itself.
       required:
       - available
       - branchId
@@ -2331,6 +2567,21 @@ components:
           type: integer
         pickupPaused:
           type: boolean
+        pausedUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set only during a timed pause.
+        extraPrepMinutes:
+          type: integer
+          description: Added to `prepMinutes` while busy, otherwise 0.
+        busyUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set only while busy.
         openState:
           $ref: '#/components/schemas/BranchOpenState'
         nextOpeningAt:
@@ -2344,10 +2595,12 @@ components:
           - string
           - 'null'
           format: date-time
-          description: When `openState` next changes by the clock.
+          description: When the clock next changes `openState` or ends the busy period.
       required:
       - addressText
       - area
+      - busyUntil
+      - extraPrepMinutes
       - hours
       - hoursOverrides
       - id
@@ -2358,15 +2611,33 @@ components:
       - nextOpeningAt
       - openState
       - openStateChangesAt
+      - pausedUntil
       - pickupPaused
       - prepMinutes
       - workspaceId
+    BranchBusyRequest:
+      type: object
+      properties:
+        extraMinutes:
+          $ref: '#/components/schemas/BusyExtraMinutes'
+      required:
+      - extraMinutes
     BranchOpenState:
       enum:
       - open
       - closed
       - paused
       type: string
+    BranchPauseRequest:
+      type: object
+      properties:
+        minutes:
+          description: Null pauses until resumed.
+          oneOf:
+          - $ref: '#/components/schemas/PauseMinutes'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - minutes
     BranchUpdateRequest:
       type: object
       description: An omitted field keeps its value. `hours` replaces the whole week,
@@ -2411,6 +2682,13 @@ components:
           minimum: 1
         pickupPaused:
           type: boolean
+          description: Either value clears `pausedUntil`.
+    BusyExtraMinutes:
+      enum:
+      - 10
+      - 20
+      - 30
+      type: integer
     Category:
       type: object
       properties:
@@ -2493,6 +2771,12 @@ components:
       required:
       - close
       - open
+    DelayMinutes:
+      enum:
+      - 5
+      - 10
+      - 15
+      type: integer
     DevicePlatform:
       enum:
       - ios
@@ -2782,6 +3066,21 @@ components:
           type: integer
         pickupPaused:
           type: boolean
+        pausedUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set only during a timed pause.
+        extraPrepMinutes:
+          type: integer
+          description: Added to `prepMinutes` while busy, otherwise 0.
+        busyUntil:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: Set only while busy.
         openState:
           $ref: '#/components/schemas/BranchOpenState'
         nextOpeningAt:
@@ -2795,7 +3094,7 @@ components:
           - string
           - 'null'
           format: date-time
-          description: When `openState` next changes by the clock.
+          description: When the clock next changes `openState` or ends the busy period.
         restaurant:
           $ref: '#/components/schemas/MarketplaceRestaurant'
         earliestPickupAt:
@@ -2808,7 +3107,9 @@ components:
       required:
       - addressText
       - area
+      - busyUntil
       - earliestPickupAt
+      - extraPrepMinutes
       - hours
       - hoursOverrides
       - id
@@ -2819,6 +3120,7 @@ components:
       - nextOpeningAt
       - openState
       - openStateChangesAt
+      - pausedUntil
       - pickupPaused
       - prepMinutes
       - restaurant
@@ -2888,6 +3190,7 @@ components:
         estimatedReadyAt:
           type: string
           format: date-time
+          description: '`pickupAt` plus the delays that the restaurant has announced.'
         noShowAllowedAt:
           type: string
           format: date-time
@@ -2970,7 +3273,7 @@ components:
         variantGroups:
           type: array
           items:
-            $ref: '#/components/schemas/VariantGroup'
+            $ref: '#/components/schemas/MarketplaceVariantGroup'
       required:
       - descAr
       - descEn
@@ -3012,6 +3315,57 @@ components:
       - nameAr
       - nameEn
       - phone
+    MarketplaceVariantGroup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        productId:
+          type: string
+          format: uuid
+        required:
+          type: boolean
+        min:
+          type: integer
+        max:
+          type: integer
+        options:
+          type: array
+          items:
+            $ref: '#/components/schemas/MarketplaceVariantOption'
+      required:
+      - id
+      - max
+      - min
+      - nameAr
+      - nameEn
+      - options
+      - productId
+      - required
+    MarketplaceVariantOption:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+        priceDeltaQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+      required:
+      - id
+      - nameAr
+      - nameEn
+      - priceDeltaQar
     MarketplaceWorkspace:
       type: object
       properties:
@@ -3180,6 +3534,7 @@ components:
           minimum: 1
         pickupPaused:
           type: boolean
+          description: Either value clears `pausedUntil`.
     NewCategoryRequest:
       type: object
       description: Needs a name in at least one language.
@@ -3374,6 +3729,7 @@ components:
         estimatedReadyAt:
           type: string
           format: date-time
+          description: '`pickupAt` plus the delays that the restaurant has announced.'
         noShowAllowedAt:
           type: string
           format: date-time
@@ -3418,6 +3774,17 @@ components:
       - updatedAt
       - verifiedBy
       - workspaceId
+    OrderDelayRequest:
+      type: object
+      properties:
+        minutes:
+          $ref: '#/components/schemas/DelayMinutes'
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - minutes
+      - updatedAt
     OrderHistoryEntry:
       type: object
       properties:
@@ -3426,6 +3793,11 @@ components:
           format: uuid
         status:
           $ref: '#/components/schemas/OrderStatus'
+        delayMinutes:
+          type:
+          - integer
+          - 'null'
+          description: Minutes added to the estimate. Null for a status change.
         actorName:
           type:
           - string
@@ -3437,6 +3809,7 @@ components:
       required:
       - actorName
       - createdAt
+      - delayMinutes
       - id
       - status
     OrderItem:
@@ -3581,6 +3954,12 @@ components:
       required:
       - code
       - password
+    PauseMinutes:
+      enum:
+      - 15
+      - 30
+      - 60
+      type: integer
     PaymentStatus:
       enum:
       - paid
@@ -3633,6 +4012,20 @@ components:
           items:
             type: string
             format: uuid
+        unavailableUntil:
+          type: object
+          additionalProperties:
+            type: string
+            format: date-time
+          description: When it becomes available by itself, keyed by branch id. No
+            event announces that.
+        unorderableBranchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Where a required group has fewer available options than its
+            `min`.
         dailyLimit:
           type:
           - integer
@@ -3668,6 +4061,8 @@ components:
       - priceQar
       - soldOutBranchIds
       - soldToday
+      - unavailableUntil
+      - unorderableBranchIds
       - variantGroups
       - workspaceId
     ProductUpdateRequest:
@@ -3960,11 +4355,25 @@ components:
           type: string
           format: decimal
           pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        unavailableBranchIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        unavailableUntil:
+          type: object
+          additionalProperties:
+            type: string
+            format: date-time
+          description: When it becomes available by itself, keyed by branch id. No
+            event announces that.
       required:
       - id
       - nameAr
       - nameEn
       - priceDeltaQar
+      - unavailableBranchIds
+      - unavailableUntil
     VariantOptionInputRequest:
       type: object
       description: A whole option. With `id` it replaces that option of its group;
@@ -4170,9 +4579,16 @@ components:
         workspaceId:
           type: string
           format: uuid
+        productId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: Set when the write created, changed or deleted only this product.
       required:
       - resource
       - workspaceId
+      - productId
   securitySchemes:
     marketplaceKey:
       type: http

@@ -13,7 +13,7 @@ from common.i18n import Message
 from common.pages import PageView
 from team.selectors import list_managers
 from team.services.members import transfer_ownership
-from workspaces.mails import get_workspace_name
+from workspaces.mails import get_localized_name
 from workspaces.models import Workspace
 from workspaces.selectors import find_owned_workspace
 
@@ -87,7 +87,7 @@ def _build_owner_context(workspace: Workspace) -> dict[str, Any]:
             en="You own {restaurant}. Transfer it to one of its managers, or close it. "
             "Closing is permanent and removes the whole team.",
             ar="أنت مالك {restaurant}. انقل ملكيته إلى أحد مديريه أو أغلقه. الإغلاق نهائي ويزيل فريق العمل كله.",
-        ).format(restaurant=get_workspace_name(workspace)),
+        ).format(restaurant=get_localized_name(workspace)),
         "successor_label": Message(en="What happens to the restaurant?", ar="ماذا تريد أن تفعل بالمطعم؟"),
         "successor_placeholder": Message(en="Choose one", ar="اختر إجراءً"),
         "successor_options": {

@@ -3,7 +3,7 @@
 import asyncio
 import logging
 from contextvars import ContextVar
-from functools import partial
+from functools import cache, partial
 from typing import Any
 from uuid import UUID
 
@@ -50,9 +50,20 @@ def close_user_streams(*, user_id: UUID, session_id: UUID | None = None) -> None
 
 def send_group_message(group: str, message: dict[str, Any]) -> None:
     if loop := server_loop.get():
-        asyncio.run_coroutine_threadsafe(_send_or_log(group, message), loop)
+        asyncio.run_coroutine_threadsafe(_send_in_order(group, message), loop)
     else:
         async_to_sync(_send_or_log)(group, message)
+
+
+@cache
+def _get_send_lock(loop: asyncio.AbstractEventLoop) -> asyncio.Lock:
+    return asyncio.Lock()
+
+
+async def _send_in_order(group: str, message: dict[str, Any]) -> None:
+    """asyncio.Lock is first in, first out, so an event never overtakes the `stream.close` committed before it."""
+    async with _get_send_lock(asyncio.get_running_loop()):
+        await _send_or_log(group, message)
 
 
 async def _send_or_log(group: str, message: dict[str, Any]) -> None:

@@ -12,6 +12,11 @@ def get_qatar_day_start(instant: datetime) -> datetime:
     return datetime.combine(get_qatar_date(instant), time.min, QATAR_TIMEZONE)
 
 
+def get_qatar_day_range(day: date) -> tuple[datetime, datetime]:
+    """Return the first and the last instant of `day`, both inclusive."""
+    return datetime.combine(day, time.min, QATAR_TIMEZONE), datetime.combine(day, time.max, QATAR_TIMEZONE)
+
+
 def truncate_to_milliseconds(instant: datetime) -> datetime:
     return instant.replace(microsecond=instant.microsecond // 1000 * 1000)
 

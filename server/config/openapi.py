@@ -67,8 +67,13 @@ def add_stream_operation(result: dict[str, Any], **kwargs: Any) -> dict[str, Any
         "properties": {
             "resource": {"type": "string", "enum": [resource.value for resource in Resource]},
             "workspaceId": {"type": "string", "format": "uuid"},
+            "productId": {
+                "type": ["string", "null"],
+                "format": "uuid",
+                "description": "Set when the write created, changed or deleted only this product.",
+            },
         },
-        "required": ["resource", "workspaceId"],
+        "required": ["resource", "workspaceId", "productId"],
     }
     stream_response = {
         "description": "`order.created` and `order.updated` carry an Order, and `resource.changed` a ResourceChange. "

@@ -126,9 +126,12 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "BranchOpenState": "workspaces.hours.BranchOpenState",
+        "BusyExtraMinutes": "workspaces.models.BusyExtraMinutes",
+        "DelayMinutes": "orders.models.DelayMinutes",
         "DevicePlatform": "accounts.models.DevicePlatform",
         "Locale": "accounts.models.Locale",
         "OrderStatus": "orders.models.OrderStatus",
+        "PauseMinutes": "workspaces.models.PauseMinutes",
         "PaymentStatus": "orders.models.PaymentStatus",
         "Role": "workspaces.models.Role",
         "WorkspaceStatus": "workspaces.models.WorkspaceStatus",
@@ -160,6 +163,10 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:cele
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
     "send-due-mail": {"task": "mail.tasks.send_due_mail", "schedule": timedelta(seconds=30)},
+    "escalate-unanswered-orders": {
+        "task": "orders.tasks.escalate_unanswered_orders",
+        "schedule": timedelta(seconds=15),
+    },
     "clear-old-mail": {"task": "mail.tasks.clear_old_mail", "schedule": timedelta(hours=1)},
     "clear-expired-codes": {"task": "accounts.tasks.clear_expired_codes", "schedule": timedelta(hours=1)},
     "clear-expired-sessions": {"task": "accounts.tasks.clear_expired_sessions", "schedule": timedelta(hours=1)},

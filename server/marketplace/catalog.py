@@ -11,10 +11,11 @@ from common.errors import NotFoundError
 from marketplace.intake_rules import find_earliest_pickup, get_remaining_quantities
 from menu.payloads import Payload, build_menu_payload
 from menu.selectors import list_categories
-from workspaces.models import Branch, Membership, Role, WorkspaceStatus
+from workspaces.models import Branch, WorkspaceStatus
 from workspaces.selectors import BranchWithState, compute_branch_state
 
-PUBLIC_PRODUCT_KEYS = ("id", "nameEn", "nameAr", "descEn", "descAr", "priceQar", "imageUrl", "variantGroups")
+PUBLIC_PRODUCT_KEYS = ("id", "nameEn", "nameAr", "descEn", "descAr", "priceQar", "imageUrl")
+PUBLIC_OPTION_KEYS = ("id", "nameEn", "nameAr", "priceDeltaQar")
 
 
 @dataclass(frozen=True)
@@ -52,7 +53,7 @@ def _filter_visible_branches() -> QuerySet[Branch]:
 
 def _build_listing(branch: Branch, now: datetime) -> BranchListing:
     state = compute_branch_state(branch, now)
-    return BranchListing(branch, state.open_state, state.changes_at, find_earliest_pickup(branch=branch, now=now))
+    return BranchListing(**vars(state), earliest_pickup_at=find_earliest_pickup(branch=branch, now=now))
 
 
 def _group_orderable_products(branch: Branch, now: datetime) -> dict[UUID, list[Payload]]:
@@ -63,12 +64,31 @@ def _group_orderable_products(branch: Branch, now: datetime) -> dict[UUID, list[
     products_by_category = defaultdict(list)
     for product_id, product in products.items():
         if remaining.get(product_id) != 0:
-            payload = {key: product[key] for key in PUBLIC_PRODUCT_KEYS} | {"remainingQty": remaining.get(product_id)}
+            payload = {key: product[key] for key in PUBLIC_PRODUCT_KEYS} | {
+                "remainingQty": remaining.get(product_id),
+                "variantGroups": _build_selectable_groups(product["variantGroups"]),
+            }
             products_by_category[UUID(product["categoryId"])].append(payload)
     return products_by_category
 
 
 def _get_available_products(branch: Branch) -> dict[UUID, Payload]:
-    # Never saved: it only limits the partner menu to this one branch.
-    scope = Membership(workspace_id=branch.workspace_id, role=Role.STAFF, branch_ids=[branch.id])
-    return {UUID(product["id"]): product for product in build_menu_payload(scope) if product["availableBranchIds"]}
+    return {
+        UUID(product["id"]): product
+        for product in build_menu_payload(workspace_id=branch.workspace_id, branch_ids=[branch.id])
+        if product["availableBranchIds"] and not product["unorderableBranchIds"]
+    }
+
+
+def _build_selectable_groups(groups: list[Payload]) -> list[Payload]:
+    """Omit the switched-off options, and each optional group that they leave without a valid selection."""
+    selectable_groups = []
+    for group in groups:
+        options = [
+            {key: option[key] for key in PUBLIC_OPTION_KEYS}
+            for option in group["options"]
+            if not option["unavailableBranchIds"]
+        ]
+        if len(options) >= max(group["min"], 1):
+            selectable_groups.append(group | {"options": options, "max": min(group["max"], len(options))})
+    return selectable_groups

@@ -22,14 +22,22 @@ class MarketplaceBranchSerializer(BranchSerializer):
     )
 
 
-# The next three only describe the output of marketplace.catalog for OpenAPI.
+# The remaining serializers only describe the output of marketplace.catalog for OpenAPI.
+class MarketplaceVariantOptionSerializer(NamedRecordSerializer):
+    priceDeltaQar = MoneyField()
+
+
+class MarketplaceVariantGroupSerializer(VariantGroupSerializer):
+    options = MarketplaceVariantOptionSerializer(many=True)  # type: ignore[assignment]
+
+
 class MarketplaceProductSerializer(NamedRecordSerializer):
     descEn = serializers.CharField()
     descAr = serializers.CharField()
     priceQar = MoneyField()
     imageUrl = MediaUrlField()
     remainingQty = serializers.IntegerField(allow_null=True, help_text="Units left today. Null is unlimited.")
-    variantGroups = VariantGroupSerializer(many=True)
+    variantGroups = MarketplaceVariantGroupSerializer(many=True)
 
 
 class MarketplaceCategorySerializer(NamedRecordSerializer):

@@ -8,7 +8,8 @@ from common.time import get_qatar_date, truncate_to_milliseconds
 from marketplace import errors
 from marketplace.order_request import ItemRequest
 from menu.models import Product, VariantOption
-from menu.selectors import get_available_products, get_sold_quantities
+from menu.rules import is_group_blocking
+from menu.selectors import get_available_products, get_sold_quantities, get_unavailable_option_ids
 from orders.selectors import get_reserved_quantities
 from orders.snapshots import ItemSnapshot, build_item_snapshot, count_product_quantities
 from workspaces.models import Branch, WorkspaceStatus
@@ -16,12 +17,12 @@ from workspaces.models import Branch, WorkspaceStatus
 MAX_PICKUP_DELAY = timedelta(hours=12)
 
 
-def check_branch_takes_orders(branch: Branch) -> None:
+def check_branch_takes_orders(branch: Branch, now: datetime) -> None:
     if branch.workspace.status != WorkspaceStatus.ACTIVE:
         raise errors.WorkspaceNotActiveError
     if branch.archived:
         raise errors.BranchArchivedError
-    if branch.pickup_paused:
+    if branch.is_paused_at(now):
         raise errors.BranchPausedError
 
 
@@ -42,7 +43,7 @@ def find_earliest_pickup(*, branch: Branch, now: datetime) -> datetime | None:
     ready_at = _add_prep_time(branch, now)
     candidate = ready_at if branch.schedule.is_open_at(ready_at) else branch.schedule.find_next_change(ready_at)
     try:
-        check_branch_takes_orders(branch)
+        check_branch_takes_orders(branch, now)
         return resolve_pickup_time(branch=branch, requested=candidate, now=now)
     except errors.OrderRefusedError:
         return None
@@ -51,11 +52,14 @@ def find_earliest_pickup(*, branch: Branch, now: datetime) -> datetime | None:
 def resolve_items(*, branch: Branch, requested: list[ItemRequest], now: datetime) -> list[ItemSnapshot]:
     """The caller must hold the branch's row lock until the order is stored, or a limit could be oversold."""
     products = get_available_products(branch=branch, product_ids={item.product_id for item in requested}, now=now)
+    unavailable_option_ids = get_unavailable_option_ids(branch_id=branch.id, now=now)
     items = []
     for item in requested:
         product = products.get(item.product_id)
-        if product is None:
+        if product is None or _has_blocking_group(product, unavailable_option_ids):
             raise errors.ProductUnavailableError(productId=item.product_id)
+        if not unavailable_option_ids.isdisjoint(item.option_ids):
+            raise errors.OptionUnavailableError(productId=product.id)
         options = _resolve_options(product, set(item.option_ids))
         items.append(build_item_snapshot(product=product, options=options, qty=item.qty, note=item.note))
     _check_daily_limits(branch=branch, products=products, quantities=count_product_quantities(items), now=now)
@@ -79,7 +83,18 @@ def get_remaining_quantities(
 
 
 def _add_prep_time(branch: Branch, now: datetime) -> datetime:
-    return now + timedelta(minutes=branch.prep_minutes)
+    return now + timedelta(minutes=branch.prep_minutes + branch.get_extra_prep_minutes(now))
+
+
+def _has_blocking_group(product: Product, unavailable_option_ids: set[UUID]) -> bool:
+    return any(
+        is_group_blocking(
+            required=group.required,
+            min_selections=group.min_selections,
+            available_count=sum(option.id not in unavailable_option_ids for option in group.options.all()),
+        )
+        for group in product.variant_groups.all()
+    )
 
 
 def _resolve_options(product: Product, option_ids: set[UUID]) -> list[VariantOption]:

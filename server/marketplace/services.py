@@ -35,7 +35,7 @@ def _get_or_create_order(*, idempotency_key: str, request: OrderRequest) -> Orde
         return existing_order
 
     now = truncate_to_milliseconds(timezone.now())
-    check_branch_takes_orders(branch)
+    check_branch_takes_orders(branch, now)
     pickup_at = resolve_pickup_time(branch=branch, requested=request.pickup_at, now=now)
     items = resolve_items(branch=branch, requested=request.items, now=now)
     number = get_next_order_number(branch.id)

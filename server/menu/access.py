@@ -12,13 +12,13 @@ from django.db.models import QuerySet
 
 from accounts.models import User
 from common.errors import NotFoundError, PermissionDeniedError
-from menu.models import Category, Product, VariantGroup
+from menu.models import Category, Product, VariantGroup, VariantOption
 from team.errors import UNKNOWN_BRANCH
 from workspaces.access import get_membership, lock_workspace_for_member
 from workspaces.errors import FieldError
 from workspaces.models import Branch, Membership, Role
 
-MenuRecord = TypeVar("MenuRecord", Category, Product, VariantGroup)
+MenuRecord = TypeVar("MenuRecord", Category, Product, VariantGroup, VariantOption)
 
 
 def filter_products() -> QuerySet[Product]:
@@ -27,6 +27,10 @@ def filter_products() -> QuerySet[Product]:
 
 def filter_variant_groups() -> QuerySet[VariantGroup]:
     return VariantGroup.objects.filter(product__deleted=False).select_related("product")
+
+
+def filter_variant_options() -> QuerySet[VariantOption]:
+    return VariantOption.objects.filter(group__product__deleted=False).select_related("group__product")
 
 
 def get_record(*, user: User, records: QuerySet[MenuRecord], record_id: UUID) -> tuple[Membership, MenuRecord]:

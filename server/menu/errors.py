@@ -25,7 +25,7 @@ MAX_ABOVE_OPTION_COUNT = Message(
 )
 END_TIME_IN_PAST = Message(en="Choose a time in the future.", ar="اختر وقتًا في المستقبل.")
 END_TIME_WHILE_AVAILABLE = Message(
-    en="Only an unavailable product can have a return time.", ar="يُحدَّد وقت العودة للمنتج غير المتوفر فقط."
+    en="Only an unavailable item can have a return time.", ar="يُحدَّد وقت العودة للعنصر غير المتوفر فقط."
 )
 
 

@@ -88,6 +88,22 @@ class VariantOption(NamedModel):
             models.CheckConstraint(name="variantoption_delta_is_not_negative", condition=Q(price_delta_qar__gte=0)),
         ]
 
+    @property
+    def workspace_id(self) -> UUID:
+        return self.group.workspace_id
+
+
+class OptionUnavailability(models.Model):
+    """An option switched off at a branch. Without a row it is available."""
+
+    option = models.ForeignKey(VariantOption, models.CASCADE, related_name="unavailabilities", db_index=False)
+    branch = models.ForeignKey(Branch, models.CASCADE, related_name="option_unavailabilities")
+    # Null lasts until the option is switched on again.
+    until = models.DateTimeField(null=True, blank=True)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(name="option_unavailability_is_unique", fields=["option", "branch"])]
+
 
 class DailySales(models.Model):
     """The accepted quantity of a product at a branch on one Qatar date. A new date is a new row: nothing resets."""

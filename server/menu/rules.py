@@ -1,17 +1,6 @@
-from typing import Any
-
-from common.models import NamedModel
 from menu import errors
 from menu.models import VariantGroup
-from workspaces.errors import NAME_REQUIRED, FieldError
-
-
-def apply_changes(record: NamedModel, changes: dict[str, Any]) -> None:
-    """Set `changes` without saving. The name rule depends on the stored name in the other language."""
-    for field_name, value in changes.items():
-        setattr(record, field_name, value)
-    if not (record.name_en or record.name_ar):
-        raise FieldError("nameEn", NAME_REQUIRED)
+from workspaces.errors import FieldError
 
 
 def check_selection_range(group: VariantGroup, *, option_count: int, path_prefix: str = "") -> None:
@@ -26,3 +15,8 @@ def check_selection_range(group: VariantGroup, *, option_count: int, path_prefix
 
 def is_sold_out(*, daily_limit: int | None, sold_quantity: int) -> bool:
     return daily_limit is not None and sold_quantity >= daily_limit
+
+
+def is_group_blocking(*, required: bool, min_selections: int, available_count: int) -> bool:
+    """Return whether the group makes its product unorderable at a branch with `available_count` options on."""
+    return required and available_count < min_selections

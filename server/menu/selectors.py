@@ -4,12 +4,22 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet
 
-from menu.models import Category, DailySales, Product, ProductUnavailability
+from menu.models import Category, DailySales, OptionUnavailability, Product, ProductUnavailability
 from workspaces.models import Branch
 
 
 def filter_active_unavailabilities(now: datetime) -> QuerySet[ProductUnavailability]:
-    return ProductUnavailability.objects.filter(Q(until__isnull=True) | Q(until__gt=now))
+    return ProductUnavailability.objects.filter(_match_active(now))
+
+
+def filter_active_option_unavailabilities(now: datetime) -> QuerySet[OptionUnavailability]:
+    return OptionUnavailability.objects.filter(_match_active(now))
+
+
+def get_unavailable_option_ids(*, branch_id: UUID, now: datetime) -> set[UUID]:
+    return set(
+        filter_active_option_unavailabilities(now).filter(branch_id=branch_id).values_list("option_id", flat=True)
+    )
 
 
 def get_available_products(*, branch: Branch, product_ids: Collection[UUID], now: datetime) -> dict[UUID, Product]:
@@ -29,3 +39,7 @@ def get_sold_quantities(*, branch_id: UUID, day: date) -> dict[UUID, int]:
 
 def list_categories(workspace_id: UUID) -> list[Category]:
     return list(Category.objects.filter(workspace_id=workspace_id).order_by("sort_index", "id"))
+
+
+def _match_active(now: datetime) -> Q:
+    return Q(until__isnull=True) | Q(until__gt=now)

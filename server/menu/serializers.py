@@ -23,9 +23,18 @@ class CategorySerializer(NamedRecordSerializer):
     sortIndex = serializers.IntegerField(source="sort_index")
 
 
+class UnavailableUntilField(serializers.DictField):
+    child = InstantField()
+
+    def __init__(self) -> None:
+        super().__init__(help_text="When it becomes available by itself, keyed by branch id. No event announces that.")
+
+
 # The next three only describe the output of menu.payloads for OpenAPI.
 class VariantOptionSerializer(NamedRecordSerializer):
     priceDeltaQar = MoneyField()
+    unavailableBranchIds = serializers.ListField(child=serializers.UUIDField())
+    unavailableUntil = UnavailableUntilField()
 
 
 class VariantGroupSerializer(NamedRecordSerializer):
@@ -46,6 +55,10 @@ class ProductSerializer(NamedRecordSerializer):
     priceQar = MoneyField()
     imageUrl = MediaUrlField()
     availableBranchIds = serializers.ListField(child=serializers.UUIDField())
+    unavailableUntil = UnavailableUntilField()
+    unorderableBranchIds = serializers.ListField(
+        child=serializers.UUIDField(), help_text="Where a required group has fewer available options than its `min`."
+    )
     dailyLimit = serializers.IntegerField(allow_null=True, help_text="Per branch and Qatar date. Null is unlimited.")
     soldToday = serializers.DictField(
         child=serializers.IntegerField(), help_text="Keyed by branch id. A branch without sales is left out."
@@ -99,7 +112,7 @@ class AvailabilityChangeSerializer(Serializer):
 
 class AvailabilityUpdateSerializer(AvailabilityChangeSerializer):
     unavailableUntil = InstantField(
-        source="until", allow_null=True, required=False, help_text="When the product becomes available by itself."
+        source="until", allow_null=True, required=False, help_text="When it becomes available by itself."
     )
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

@@ -10,4 +10,5 @@ urlpatterns = [
     path("products/<uuid:id>", views.ProductView.as_view()),
     path("products/<uuid:id>/availability", views.ProductAvailabilityView.as_view()),
     path("variant-groups/<uuid:id>", views.VariantGroupView.as_view()),
+    path("variant-options/<uuid:id>/availability", views.OptionAvailabilityView.as_view()),
 ]

@@ -6,7 +6,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
 from common.serializers import validate_input
-from menu.access import filter_products, filter_variant_groups, get_record
+from menu.access import filter_products, filter_variant_groups, get_record, list_accessible_branch_ids
 from menu.models import Category
 from menu.payloads import build_group_payload, build_menu_payload, build_product_payload
 from menu.selectors import list_categories
@@ -74,7 +74,8 @@ class ProductListView(APIView):
     @extend_schema(operation_id="listProducts", responses=ProductSerializer(many=True))
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """List the products by category, then oldest first."""
-        return Response(build_menu_payload(get_membership(user=request.user, workspace_id=id)))
+        branch_ids = list_accessible_branch_ids(get_membership(user=request.user, workspace_id=id))
+        return Response(build_menu_payload(workspace_id=id, branch_ids=branch_ids))
 
     @extend_schema(operation_id="createProduct", request=NewProductSerializer, responses={201: ProductSerializer})
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
@@ -114,18 +115,30 @@ class ProductAvailabilityView(APIView):
         return Response(build_product_payload(membership, product))
 
 
+class OptionAvailabilityView(APIView):
+    @extend_schema(
+        operation_id="setOptionAvailability", request=AvailabilityUpdateSerializer, responses=ProductSerializer
+    )
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Switch the option on or off at one of the caller's branches, and return its product. Staff may do this."""
+        body = validate_input(AvailabilityUpdateSerializer, request.data)
+        membership, product = availability.set_option_availability(user=request.user, option_id=id, **body)
+        return Response(build_product_payload(membership, product))
+
+
 class VariantGroupView(APIView):
     @extend_schema(operation_id="getVariantGroup", responses=VariantGroupSerializer)
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
-        _, group = get_record(user=request.user, records=filter_variant_groups(), record_id=id)
-        return Response(build_group_payload(group))
+        membership, group = get_record(user=request.user, records=filter_variant_groups(), record_id=id)
+        return Response(build_group_payload(membership, group))
 
     @extend_schema(
         operation_id="updateVariantGroup", request=VariantGroupUpdateSerializer, responses=VariantGroupSerializer
     )
     def patch(self, request: AuthenticatedRequest, id: UUID) -> Response:
         body = validate_input(VariantGroupUpdateSerializer, request.data)
-        return Response(build_group_payload(variants.update_variant_group(user=request.user, group_id=id, **body)))
+        membership, group = variants.update_variant_group(user=request.user, group_id=id, **body)
+        return Response(build_group_payload(membership, group))
 
     @extend_schema(operation_id="deleteVariantGroup", responses={204: None})
     def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:

@@ -32,9 +32,16 @@ class PaymentStatus(models.TextChoices):
     PAY_AT_PICKUP = "pay_at_pickup"
 
 
+class DelayMinutes(models.IntegerChoices):
+    SHORT = 5
+    MEDIUM = 10
+    LONG = 15
+
+
 # Queries must use these same conditions for PostgreSQL to choose the partial indexes.
 IS_OPEN = Q(status__in=["new", "accepted", "preparing", "ready"])
 IS_DONE = Q(status__in=["picked_up", "rejected", "cancelled", "no_show"])
+AWAITS_ESCALATION = Q(status="new", escalated_at=None)
 
 
 def generate_pickup_pin() -> str:
@@ -81,6 +88,8 @@ class Order(UuidModel):
     idempotency_key = models.CharField(max_length=IDEMPOTENCY_KEY_MAX_LENGTH)
     request_hash = models.CharField(max_length=64, blank=True, default="")
 
+    # The time of the mail that reported this order as unanswered.
+    escalated_at = models.DateTimeField(null=True, blank=True)
     created_at = models.DateTimeField()
     # The order's version: strictly increasing, in whole milliseconds.
     updated_at = models.DateTimeField()
@@ -90,6 +99,7 @@ class Order(UuidModel):
             *_build_scope_indexes("branch"),
             *_build_scope_indexes("workspace"),
             models.Index(name="order_workspace_done_number", fields=["workspace", "number"], condition=IS_DONE),
+            models.Index(name="order_awaits_escalation", fields=["branch", "created_at"], condition=AWAITS_ESCALATION),
         ]
         constraints = [
             models.UniqueConstraint(name="order_number_is_unique", fields=["branch", "number"]),
@@ -114,6 +124,8 @@ class Order(UuidModel):
 class OrderHistoryEntry(UuidModel):
     order = models.ForeignKey(Order, models.CASCADE, related_name="history")
     status = models.CharField(max_length=16, choices=OrderStatus)
+    # The minutes that this entry added to `estimated_ready_at`. Null for a status change.
+    delay_minutes = models.PositiveSmallIntegerField(null=True, blank=True)
     # Null when the customer made the change through the marketplace.
     actor = models.ForeignKey(User, models.PROTECT, null=True, blank=True, related_name="+", db_index=False)
     created_at = models.DateTimeField()

@@ -6,6 +6,9 @@ from orders.models import Order, OrderStatus
 MAX_PIN_ATTEMPTS = 5
 PIN_LOCK_DURATION = timedelta(minutes=10)
 NO_SHOW_DELAY = timedelta(minutes=60)
+# At most NO_SHOW_DELAY, so that a customer who arrives at the announced time is never a no-show.
+MAX_TOTAL_DELAY_MINUTES = 60
+DELAYABLE_STATUSES = {OrderStatus.ACCEPTED, OrderStatus.PREPARING}
 
 # `picked_up` is reached only through verification, and `cancelled` only through the marketplace.
 STAFF_TRANSITIONS = {

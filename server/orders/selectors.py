@@ -1,6 +1,6 @@
 import re
 from collections import Counter
-from datetime import datetime
+from datetime import date, datetime
 from functools import reduce
 from operator import or_
 from typing import Any, NamedTuple
@@ -10,7 +10,7 @@ from django.db.models import Q, QuerySet, TextField
 from django.db.models.functions import Cast
 
 from common.digits import normalize_digits
-from common.time import get_qatar_day_start
+from common.time import get_qatar_day_range, get_qatar_day_start
 from orders.columns import InstantColumn
 from orders.cursors import Cursor
 from orders.models import FIRST_ORDER_NUMBER, IS_DONE, IS_OPEN, Order, OrderHistoryEntry, OrderStatus
@@ -56,11 +56,16 @@ def list_open_orders(*, scopes: list[BranchScope], search: str, cursor: Cursor |
     return _read_page(orders, sort_field="pickup_at", limit=limit)
 
 
-def list_done_orders(*, scopes: list[BranchScope], search: str, cursor: Cursor | None, limit: int) -> OrderPage:
+def list_done_orders(
+    *, scopes: list[BranchScope], search: str, cursor: Cursor | None, limit: int, day: date | None = None
+) -> OrderPage:
     """List the most recently finished first. `search` matches a whole number or the start of a name, by index."""
     if not scopes:
         return OrderPage([], None)
     orders = _DONE_ORDER_ROWS
+    if day:
+        # Nothing changes a done order, so its `updated_at` is the time at which it finished.
+        orders = orders.filter(updated_at__range=get_qatar_day_range(day))
     if code := _parse_code(search):
         orders = orders.filter(code__startswith=code["prefix"], number=int(code["number"]))
     elif search:

@@ -8,7 +8,7 @@ from common.models import NAME_MAX_LENGTH, TEXT_MAX_LENGTH
 from common.serializers import InstantField, MoneyField, Serializer
 from orders import errors
 from orders.cursors import Cursor, decode_cursor
-from orders.models import PIN_LENGTH, TOTAL_MAX_DIGITS, OrderStatus, PaymentStatus
+from orders.models import PIN_LENGTH, TOTAL_MAX_DIGITS, DelayMinutes, OrderStatus, PaymentStatus
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
@@ -52,7 +52,7 @@ class OrderSerializer(Serializer):
     totalQar = MoneyField(max_digits=TOTAL_MAX_DIGITS)
     paymentStatus = serializers.ChoiceField(PaymentStatus.choices, allow_null=True)
     pickupAt = InstantField()
-    estimatedReadyAt = InstantField()
+    estimatedReadyAt = InstantField(help_text="`pickupAt` plus the delays that the restaurant has announced.")
     noShowAllowedAt = InstantField()
     status = serializers.ChoiceField(OrderStatus.choices)
     rejectReason = serializers.CharField(allow_null=True)
@@ -70,6 +70,9 @@ class OrderPageSerializer(Serializer):
 class OrderHistoryEntrySerializer(Serializer):
     id = serializers.UUIDField()
     status = serializers.ChoiceField(OrderStatus.choices)
+    delayMinutes = serializers.IntegerField(
+        source="delay_minutes", allow_null=True, help_text="Minutes added to the estimate. Null for a status change."
+    )
     actorName = serializers.CharField(source="actor.display_name", allow_null=True, help_text="Null for the customer.")
     createdAt = InstantField(source="created_at")
 
@@ -87,6 +90,9 @@ class OrderScopeQuerySerializer(Serializer):
 class OrderListQuerySerializer(OrderScopeQuerySerializer):
     state = serializers.ChoiceField(["open", "done"], default="open")
     search = serializers.CharField(max_length=NAME_MAX_LENGTH, allow_blank=True, default="")
+    date = serializers.DateField(
+        source="day", required=False, help_text="The Qatar date on which done orders finished."
+    )
     cursor = serializers.CharField(max_length=OPAQUE_STRING_MAX_LENGTH, required=False)
     limit = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_SIZE, default=DEFAULT_PAGE_SIZE)
 
@@ -95,6 +101,11 @@ class OrderListQuerySerializer(OrderScopeQuerySerializer):
             return decode_cursor(value)
         except (ValueError, OverflowError) as error:
             raise serializers.ValidationError(str(errors.INVALID_CURSOR)) from error
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "day" in attrs and attrs["state"] != "done":
+            raise serializers.ValidationError({"date": str(errors.DATE_REQUIRES_DONE)})
+        return attrs
 
 
 class OrderStatusUpdateSerializer(Serializer):
@@ -108,6 +119,11 @@ class OrderStatusUpdateSerializer(Serializer):
         if attrs["status"] == OrderStatus.REJECTED and not attrs.get("reject_reason"):
             raise serializers.ValidationError({"rejectReason": str(errors.REJECT_REASON_REQUIRED)})
         return attrs
+
+
+class OrderDelaySerializer(Serializer):
+    minutes = serializers.ChoiceField(DelayMinutes.choices)
+    updatedAt = InstantField(source="expected_updated_at")
 
 
 class PickupVerificationSerializer(Serializer):

@@ -9,6 +9,7 @@ urlpatterns = [
     path("orders/<uuid:id>", views.OrderView.as_view()),
     path("orders/<uuid:id>/history", views.OrderHistoryView.as_view()),
     path("orders/<uuid:id>/status", views.OrderStatusView.as_view()),
+    path("orders/<uuid:id>/delay", views.OrderDelayView.as_view()),
     path("orders/<uuid:id>/verify", views.PickupVerificationView.as_view()),
     path("workspaces/<uuid:id>/setup", views.WorkspaceSetupView.as_view()),
 ]

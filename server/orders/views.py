@@ -14,6 +14,7 @@ from orders.access import get_order_for_user
 from orders.cursors import encode_cursor
 from orders.payloads import build_order_payload
 from orders.serializers import (
+    OrderDelaySerializer,
     OrderHistoryEntrySerializer,
     OrderListQuerySerializer,
     OrderPageSerializer,
@@ -37,13 +38,12 @@ class OrderListView(APIView):
     def get(self, request: AuthenticatedRequest) -> Response:
         """List open orders by pickup time, or done orders newest first. Ids narrow the caller's branches."""
         query = validate_input(OrderListQuerySerializer, request.query_params)
-        list_orders = selectors.list_done_orders if query["state"] == "done" else selectors.list_open_orders
-        page = list_orders(
-            scopes=_list_requested_scopes(request.user, query),
-            search=query["search"],
-            cursor=query.get("cursor"),
-            limit=query["limit"],
-        )
+        scopes = _list_requested_scopes(request.user, query)
+        criteria = {"search": query["search"], "cursor": query.get("cursor"), "limit": query["limit"]}
+        if query["state"] == "done":
+            page = selectors.list_done_orders(scopes=scopes, day=query.get("day"), **criteria)
+        else:
+            page = selectors.list_open_orders(scopes=scopes, **criteria)
         return Response(
             {
                 "results": [build_order_payload(row) for row in page.rows],
@@ -70,7 +70,7 @@ class OrderView(APIView):
 class OrderHistoryView(APIView):
     @extend_schema(operation_id="listOrderHistory", responses=OrderHistoryEntrySerializer(many=True))
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
-        """List the order's status changes, oldest first."""
+        """List the order's status changes and delays, oldest first."""
         order = get_order_for_user(order_id=id, user=request.user)
         return Response(OrderHistoryEntrySerializer(selectors.list_order_history(order), many=True).data)
 
@@ -81,6 +81,17 @@ class OrderStatusView(APIView):
         """Move the order. A stale `updatedAt` or a refused move is 409 `order_changed` with the current `order`."""
         body = validate_input(OrderStatusUpdateSerializer, request.data)
         return Response(build_order_payload(services.update_order_status(order_id=id, user=request.user, **body)))
+
+
+class OrderDelayView(APIView):
+    @extend_schema(operation_id="delayOrder", request=OrderDelaySerializer, responses=OrderSerializer)
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Add `minutes` to the `estimatedReadyAt` of an accepted or preparing order.
+
+        Fails with 409 `order_changed`, or with 422 `delay_limit_reached` beyond 60 minutes after `pickupAt`.
+        """
+        body = validate_input(OrderDelaySerializer, request.data)
+        return Response(build_order_payload(services.delay_order(order_id=id, user=request.user, **body)))
 
 
 class PickupVerificationView(APIView):

@@ -3,7 +3,7 @@ from django.conf import settings
 from accounts.models import User
 from common.i18n import Message
 from mail.content import MailContent
-from workspaces.mails import get_workspace_name
+from workspaces.mails import get_localized_name
 from workspaces.models import Membership, Role
 
 ROLE_PHRASES: dict[str, Message] = {
@@ -13,7 +13,7 @@ ROLE_PHRASES: dict[str, Message] = {
 
 
 def build_invite_mail(invite: Membership, *, sender: User) -> MailContent:
-    restaurant = get_workspace_name(invite.workspace)
+    restaurant = get_localized_name(invite.workspace)
     return MailContent(
         subject=Message(
             en="You're invited to join {restaurant} on Tafaddal Partner",

@@ -1,5 +1,6 @@
 from accounts.mails import GREETING
 from common.i18n import Message
+from common.models import NamedModel
 from mail.content import MailContent
 from workspaces.models import Workspace, WorkspaceStatus
 
@@ -40,12 +41,12 @@ STATUS_TEXTS: dict[str, tuple[Message, list[Message]]] = {
 }
 
 
-def get_workspace_name(workspace: Workspace) -> Message:
-    return Message(en=workspace.name_en or workspace.name_ar, ar=workspace.name_ar or workspace.name_en)
+def get_localized_name(record: NamedModel) -> Message:
+    return Message(en=record.name_en or record.name_ar, ar=record.name_ar or record.name_en)
 
 
 def build_status_mail(workspace: Workspace) -> MailContent:
     heading_template, paragraphs = STATUS_TEXTS[workspace.status]
-    heading = heading_template.format(restaurant=get_workspace_name(workspace))
+    heading = heading_template.format(restaurant=get_localized_name(workspace))
     greeting = GREETING.format(name=workspace.owner.display_name)
     return MailContent(subject=heading, heading=heading, paragraphs=[greeting, *paragraphs])

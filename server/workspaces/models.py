@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from django.contrib.postgres.fields import ArrayField
@@ -29,6 +30,18 @@ class MembershipStatus(models.TextChoices):
     INVITED = "invited"
     ACTIVE = "active"
     REMOVED = "removed"
+
+
+class PauseMinutes(models.IntegerChoices):
+    SHORT = 15
+    MEDIUM = 30
+    LONG = 60
+
+
+class BusyExtraMinutes(models.IntegerChoices):
+    SHORT = 10
+    MEDIUM = 20
+    LONG = 30
 
 
 class Workspace(NamedModel):
@@ -65,7 +78,14 @@ class Branch(NamedModel):
     # A list of workspaces.hours.HoursOverride
     hours_overrides = models.JSONField(default=list, blank=True)
     prep_minutes = models.PositiveSmallIntegerField(default=DEFAULT_PREP_MINUTES)
+    # Nothing resets a pause or a busy period when it ends. Read them with `is_paused_at` and `is_busy_at`.
     pickup_paused = models.BooleanField(default=False)
+    # Null while `pickup_paused` lasts until the branch resumes.
+    paused_until = models.DateTimeField(null=True, blank=True)
+    extra_prep_minutes = models.PositiveSmallIntegerField(db_default=0, default=0)
+    busy_until = models.DateTimeField(null=True, blank=True)
+    # The time of the latest mail about unanswered orders.
+    last_escalated_at = models.DateTimeField(null=True, blank=True)
     archived = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
@@ -86,6 +106,15 @@ class Branch(NamedModel):
     @property
     def schedule(self) -> Schedule:
         return Schedule(weekly_hours=self.hours, overrides=self.hours_overrides)
+
+    def is_paused_at(self, instant: datetime) -> bool:
+        return self.pickup_paused and (self.paused_until is None or instant < self.paused_until)
+
+    def is_busy_at(self, instant: datetime) -> bool:
+        return self.busy_until is not None and instant < self.busy_until
+
+    def get_extra_prep_minutes(self, instant: datetime) -> int:
+        return self.extra_prep_minutes if self.is_busy_at(instant) else 0
 
 
 class Membership(UuidModel):

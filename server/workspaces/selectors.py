@@ -12,11 +12,15 @@ from workspaces.models import Branch, Membership, Workspace, WorkspaceStatus
 class BranchWithState:
     branch: Branch
     open_state: BranchOpenState
+    next_opening_at: datetime | None
+    paused_until: datetime | None
+    extra_prep_minutes: int
+    busy_until: datetime | None
     changes_at: datetime | None
 
     @property
-    def next_opening_at(self) -> datetime | None:
-        return self.changes_at if self.open_state == BranchOpenState.CLOSED else None
+    def is_paused(self) -> bool:
+        return self.open_state == BranchOpenState.PAUSED
 
 
 def list_memberships(*, user: User) -> list[Membership]:
@@ -39,7 +43,22 @@ def list_branches(*, user: User, workspace_id: UUID) -> list[Branch]:
 
 
 def compute_branch_state(branch: Branch, now: datetime) -> BranchWithState:
-    if branch.pickup_paused:
-        return BranchWithState(branch, BranchOpenState.PAUSED, changes_at=None)
+    open_state, state_ends_at = _compute_open_state(branch, now)
+    busy_until = branch.busy_until if branch.is_busy_at(now) else None
+    return BranchWithState(
+        branch=branch,
+        open_state=open_state,
+        next_opening_at=state_ends_at if open_state == BranchOpenState.CLOSED else None,
+        paused_until=state_ends_at if open_state == BranchOpenState.PAUSED else None,
+        extra_prep_minutes=branch.get_extra_prep_minutes(now),
+        busy_until=busy_until,
+        changes_at=min(filter(None, [state_ends_at, busy_until]), default=None),
+    )
+
+
+def _compute_open_state(branch: Branch, now: datetime) -> tuple[BranchOpenState, datetime | None]:
+    """Return the state at `now`, and the instant at which the clock ends it."""
+    if branch.is_paused_at(now):
+        return BranchOpenState.PAUSED, branch.paused_until
     open_state = BranchOpenState.OPEN if branch.schedule.is_open_at(now) else BranchOpenState.CLOSED
-    return BranchWithState(branch, open_state, changes_at=branch.schedule.find_next_change(now))
+    return open_state, branch.schedule.find_next_change(now)

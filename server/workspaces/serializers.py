@@ -16,7 +16,7 @@ from workspaces.hours_serializers import (
     validate_disjoint_overrides,
 )
 from workspaces.limits import MAX_HOURS_OVERRIDE_COUNT, MAX_PREP_MINUTES
-from workspaces.models import Role, WorkspaceStatus
+from workspaces.models import BusyExtraMinutes, PauseMinutes, Role, WorkspaceStatus
 
 
 # Serializes the caller's Membership, because the response includes their role.
@@ -46,11 +46,18 @@ class BranchSerializer(Serializer):
     hours = WeeklyHoursSerializer(source="branch.hours")
     hoursOverrides = HoursOverrideSerializer(source="branch.hours_overrides", many=True)
     prepMinutes = serializers.IntegerField(source="branch.prep_minutes")
-    pickupPaused = serializers.BooleanField(source="branch.pickup_paused")
+    pickupPaused = serializers.BooleanField(source="is_paused")
+    pausedUntil = InstantField(source="paused_until", allow_null=True, help_text="Set only during a timed pause.")
+    extraPrepMinutes = serializers.IntegerField(
+        source="extra_prep_minutes", help_text="Added to `prepMinutes` while busy, otherwise 0."
+    )
+    busyUntil = InstantField(source="busy_until", allow_null=True, help_text="Set only while busy.")
     openState = serializers.ChoiceField(BranchOpenState.choices, source="open_state")
     nextOpeningAt = InstantField(source="next_opening_at", allow_null=True, help_text="Set only while closed.")
     openStateChangesAt = InstantField(
-        source="changes_at", allow_null=True, help_text="When `openState` next changes by the clock."
+        source="changes_at",
+        allow_null=True,
+        help_text="When the clock next changes `openState` or ends the busy period.",
     )
 
 
@@ -98,8 +105,18 @@ class BranchUpdateSerializer(NamesInputSerializer):
     prepMinutes = serializers.IntegerField(
         source="prep_minutes", min_value=1, max_value=MAX_PREP_MINUTES, required=False
     )
-    pickupPaused = serializers.BooleanField(source="pickup_paused", required=False)
+    pickupPaused = serializers.BooleanField(
+        source="pickup_paused", required=False, help_text="Either value clears `pausedUntil`."
+    )
 
 
 class NewBranchSerializer(BranchUpdateSerializer, RequiredNameInputSerializer):
     """Needs a name in at least one language. Without `hours` the branch is closed every day."""
+
+
+class BranchPauseSerializer(Serializer):
+    minutes = serializers.ChoiceField(PauseMinutes.choices, allow_null=True, help_text="Null pauses until resumed.")
+
+
+class BranchBusySerializer(Serializer):
+    extraMinutes = serializers.ChoiceField(BusyExtraMinutes.choices, source="extra_minutes")

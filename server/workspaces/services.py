@@ -1,23 +1,28 @@
+from datetime import datetime, timedelta
 from itertools import product
 from string import ascii_uppercase
 from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 
 from accounts.access import lock_user, require_verified_email
 from accounts.models import User
 from common.errors import PermissionDeniedError
 from common.events import close_user_streams
+from common.time import truncate_to_milliseconds
 from mail.services import queue_mail
 from workspaces.access import lock_branch_for_member, lock_workspace, lock_workspace_for_owner
-from workspaces.errors import INCOMPLETE_PIN, NAME_REQUIRED, AlreadyOwnerError, BranchLimitError, FieldError
+from workspaces.errors import INCOMPLETE_PIN, AlreadyOwnerError, BranchLimitError, FieldError
 from workspaces.events import Resource, publish_resource_change
 from workspaces.limits import MAX_BRANCH_COUNT
 from workspaces.mails import build_status_mail
 from workspaces.models import Branch, Membership, MembershipStatus, Role, Workspace, WorkspaceStatus
+from workspaces.rules import apply_changes
 from workspaces.selectors import find_owned_workspace
 
+BUSY_DURATION = timedelta(hours=1)
 # A to Z, then AA to ZZ.
 CODE_PREFIXES = [*ascii_uppercase, *map("".join, product(ascii_uppercase, repeat=2))]
 
@@ -38,7 +43,7 @@ def create_workspace(*, user: User, values: dict[str, Any]) -> Membership:
 def update_workspace(*, user: User, workspace_id: UUID, changes: dict[str, Any]) -> Membership:
     membership = lock_workspace_for_owner(user=user, workspace_id=workspace_id)
     workspace = membership.workspace
-    _apply_changes(workspace, changes)
+    apply_changes(workspace, changes)
     workspace.save(update_fields=changes.keys())
     publish_resource_change(workspace_id=workspace_id, resource=Resource.WORKSPACE)
     return membership
@@ -76,19 +81,36 @@ def update_branch(*, user: User, branch_id: UUID, changes: dict[str, Any]) -> Br
     membership, branch = lock_branch_for_member(user=user, branch_id=branch_id)
     if membership.role == Role.STAFF:
         raise PermissionDeniedError
-    _apply_changes(branch, changes)
+    if "pickup_paused" in changes:
+        changes = {"paused_until": None, **changes}
+    apply_changes(branch, changes)
     _validate_pin(branch)
     branch.save(update_fields=changes.keys())
     publish_resource_change(workspace_id=branch.workspace_id, resource=Resource.BRANCHES)
     return branch
 
 
-def _apply_changes(record: Workspace | Branch, changes: dict[str, Any]) -> None:
-    """Set `changes` without saving. The name rule depends on the stored name in the other language."""
-    for field_name, value in changes.items():
-        setattr(record, field_name, value)
-    if not (record.name_en or record.name_ar):
-        raise FieldError("nameEn", NAME_REQUIRED)
+def pause_branch(*, user: User, branch_id: UUID, minutes: int | None) -> Branch:
+    paused_until = None if minutes is None else _compute_end_time(timedelta(minutes=minutes))
+    return update_branch(user=user, branch_id=branch_id, changes={"pickup_paused": True, "paused_until": paused_until})
+
+
+def resume_branch(*, user: User, branch_id: UUID) -> Branch:
+    return update_branch(user=user, branch_id=branch_id, changes={"pickup_paused": False})
+
+
+def start_busy_period(*, user: User, branch_id: UUID, extra_minutes: int) -> Branch:
+    changes = {"extra_prep_minutes": extra_minutes, "busy_until": _compute_end_time(BUSY_DURATION)}
+    return update_branch(user=user, branch_id=branch_id, changes=changes)
+
+
+def end_busy_period(*, user: User, branch_id: UUID) -> Branch:
+    return update_branch(user=user, branch_id=branch_id, changes={"extra_prep_minutes": 0, "busy_until": None})
+
+
+def _compute_end_time(duration: timedelta) -> datetime:
+    """Truncate to the API's precision, so that a read at the published instant sees the expiry."""
+    return truncate_to_milliseconds(timezone.now() + duration)
 
 
 def _validate_pin(branch: Branch) -> None:

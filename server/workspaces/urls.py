@@ -6,4 +6,6 @@ from workspaces import views
 urlpatterns = [
     path("workspaces", views.WorkspaceListView.as_view()),
     path("workspaces/<uuid:id>/branches", views.BranchListView.as_view()),
+    path("branches/<uuid:id>/pause", views.BranchPauseView.as_view()),
+    path("branches/<uuid:id>/busy", views.BranchBusyView.as_view()),
 ]

@@ -10,6 +10,8 @@ from common.serializers import validate_input
 from workspaces import access, selectors, services
 from workspaces.models import Branch
 from workspaces.serializers import (
+    BranchBusySerializer,
+    BranchPauseSerializer,
     BranchSerializer,
     BranchUpdateSerializer,
     NewBranchSerializer,
@@ -72,6 +74,30 @@ class BranchView(APIView):
         """Edit a branch. For the owner and the branch's managers."""
         changes = validate_input(BranchUpdateSerializer, request.data)
         return _build_branch_response(services.update_branch(user=request.user, branch_id=id, changes=changes))
+
+
+class BranchPauseView(APIView):
+    @extend_schema(operation_id="pauseBranch", request=BranchPauseSerializer, responses=BranchSerializer)
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Refuse new orders, replacing any current pause. For the owner and the branch's managers."""
+        body = validate_input(BranchPauseSerializer, request.data)
+        return _build_branch_response(services.pause_branch(user=request.user, branch_id=id, **body))
+
+    @extend_schema(operation_id="resumeBranch", responses={200: BranchSerializer})
+    def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        return _build_branch_response(services.resume_branch(user=request.user, branch_id=id))
+
+
+class BranchBusyView(APIView):
+    @extend_schema(operation_id="startBusyPeriod", request=BranchBusySerializer, responses=BranchSerializer)
+    def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Add preparation time for one hour from now. For the owner and the branch's managers."""
+        body = validate_input(BranchBusySerializer, request.data)
+        return _build_branch_response(services.start_busy_period(user=request.user, branch_id=id, **body))
+
+    @extend_schema(operation_id="endBusyPeriod", responses={200: BranchSerializer})
+    def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        return _build_branch_response(services.end_busy_period(user=request.user, branch_id=id))
 
 
 def _build_branch_response(branch: Branch, status: int = 200) -> Response:

@@ -7,9 +7,15 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
-from menu.access import filter_products, list_accessible_branch_ids, lock_record_for_member, require_branches
-from menu.events import publish_menu_change
-from menu.models import Product, ProductUnavailability
+from menu.access import (
+    filter_products,
+    filter_variant_options,
+    list_accessible_branch_ids,
+    lock_record_for_member,
+    require_branches,
+)
+from menu.events import publish_product_change
+from menu.models import OptionUnavailability, Product, ProductUnavailability
 from menu.selectors import filter_active_unavailabilities
 from workspaces.models import Membership
 
@@ -21,8 +27,22 @@ def set_availability(
     membership, product = lock_record_for_member(user=user, records=filter_products(), record_id=product_id)
     require_branches(membership, {"branchId": branch_id})
     save_availability(product, {branch_id: available}, until=until)
-    publish_menu_change(product.workspace_id)
+    publish_product_change(product)
     return membership, product
+
+
+@transaction.atomic
+def set_option_availability(
+    *, user: User, option_id: UUID, branch_id: UUID, available: bool, until: datetime | None = None
+) -> tuple[Membership, Product]:
+    membership, option = lock_record_for_member(user=user, records=filter_variant_options(), record_id=option_id)
+    require_branches(membership, {"branchId": branch_id})
+    if available:
+        option.unavailabilities.filter(branch_id=branch_id).delete()
+    else:
+        OptionUnavailability.objects.update_or_create(option=option, branch_id=branch_id, defaults={"until": until})
+    publish_product_change(option.group.product)
+    return membership, option.group.product
 
 
 def resolve_available_branch_ids(membership: Membership, branch_ids: list[UUID]) -> dict[UUID, bool]:

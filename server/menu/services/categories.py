@@ -9,8 +9,8 @@ from menu.errors import CategoriesChangedError, CategoryLimitError, CategoryNotE
 from menu.events import publish_menu_change
 from menu.limits import MAX_CATEGORY_COUNT
 from menu.models import Category
-from menu.rules import apply_changes
 from menu.selectors import list_categories
+from workspaces.rules import apply_changes
 
 
 @transaction.atomic

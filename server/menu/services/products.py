@@ -6,10 +6,9 @@ from django.db import transaction
 from accounts.models import User
 from menu import access
 from menu.errors import UNKNOWN_CATEGORY, ProductLimitError
-from menu.events import publish_menu_change
+from menu.events import publish_product_change
 from menu.limits import MAX_PRODUCT_COUNT
 from menu.models import Category, Product
-from menu.rules import apply_changes
 from menu.services.availability import (
     resolve_availability_changes,
     resolve_available_branch_ids,
@@ -19,6 +18,7 @@ from menu.services.availability import (
 from menu.services.variants import replace_variant_groups
 from workspaces.errors import FieldError
 from workspaces.models import Membership
+from workspaces.rules import apply_changes
 
 
 @transaction.atomic
@@ -44,7 +44,7 @@ def create_product(
     save_availability(product, availability)
     if variant_groups:
         replace_variant_groups(product, variant_groups)
-    publish_menu_change(workspace_id)
+    publish_product_change(product)
     return membership, product
 
 
@@ -75,7 +75,7 @@ def update_product(
         save_changed_availability(product, availability)
     if variant_groups is not None:
         replace_variant_groups(product, variant_groups)
-    publish_menu_change(product.workspace_id)
+    publish_product_change(product)
     return membership, product
 
 
@@ -85,7 +85,7 @@ def delete_product(*, user: User, product_id: UUID) -> None:
     _, product = access.lock_record_for_editor(user=user, records=access.filter_products(), record_id=product_id)
     product.deleted = True
     product.save(update_fields=["deleted"])
-    publish_menu_change(product.workspace_id)
+    publish_product_change(product)
 
 
 def _check_category(*, category_id: UUID, workspace_id: UUID) -> None:

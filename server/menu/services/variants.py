@@ -13,10 +13,12 @@ from accounts.models import User
 from common.i18n import Message
 from menu.access import filter_variant_groups, lock_record_for_editor
 from menu.errors import DUPLICATE_ENTRY, UNKNOWN_GROUP, UNKNOWN_OPTION
-from menu.events import publish_menu_change
+from menu.events import publish_product_change
 from menu.models import Product, VariantGroup, VariantOption
-from menu.rules import apply_changes, check_selection_range
+from menu.rules import check_selection_range
 from workspaces.errors import FieldError
+from workspaces.models import Membership
+from workspaces.rules import apply_changes
 
 OPTION_FIELDS = ["name_en", "name_ar", "price_delta_qar", "sort_index"]
 
@@ -24,8 +26,8 @@ OPTION_FIELDS = ["name_en", "name_ar", "price_delta_qar", "sort_index"]
 @transaction.atomic
 def update_variant_group(
     *, user: User, group_id: UUID, options: list[dict[str, Any]] | None = None, **changes: Any
-) -> VariantGroup:
-    _, group = lock_record_for_editor(user=user, records=filter_variant_groups(), record_id=group_id)
+) -> tuple[Membership, VariantGroup]:
+    membership, group = lock_record_for_editor(user=user, records=filter_variant_groups(), record_id=group_id)
     apply_changes(group, changes)
     stored_option_ids = set(group.options.values_list("id", flat=True))
     check_selection_range(group, option_count=len(stored_option_ids if options is None else options))
@@ -33,15 +35,15 @@ def update_variant_group(
         _check_ids(options, stored_ids=stored_option_ids, path="options", unknown_message=UNKNOWN_OPTION)
         _replace_options(_build_options(group, options), stored=group.options.all())
     group.save(update_fields=changes.keys())
-    publish_menu_change(group.workspace_id)
-    return group
+    publish_product_change(group.product)
+    return membership, group
 
 
 @transaction.atomic
 def delete_variant_group(*, user: User, group_id: UUID) -> None:
     _, group = lock_record_for_editor(user=user, records=filter_variant_groups(), record_id=group_id)
     group.delete()
-    publish_menu_change(group.workspace_id)
+    publish_product_change(group.product)
 
 
 def replace_variant_groups(product: Product, entries: list[dict[str, Any]]) -> None:
