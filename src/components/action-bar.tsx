@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   bar: { alignItems: 'center', backgroundColor: colors.page, boxShadow: shadows.actionBar },
   content: {
     width: '100%',
-    maxWidth: sizes.contentMaxWidth,
+    maxWidth: sizes.formMaxWidth,
     gap: spacing.sm,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -1,6 +1,6 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { queryKeys } from '@/src/api/query-keys';
 import { useWorkspace } from '@/src/api/workspaces';
@@ -15,10 +15,18 @@ interface QueryListProps<Item> {
   query: UseQueryResult<Item[]>;
   /** Defaults to all of the query's data. */
   items?: Item[];
-  renderItem: ListRenderItem<Item>;
+  renderItem(info: { item: Item; index: number }): ReactElement;
+  columnCount?: number;
   header?: ReactNode;
   footer?: ReactElement;
   emptyState?: ReactElement;
+}
+
+/** Replaces FlatList's `numColumns`, which cannot change without remounting the list and its header. */
+function splitIntoRows<Item>(items: Item[], columnCount: number): (Item | undefined)[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    Array.from({ length: columnCount }, (_, columnIndex) => items[rowIndex * columnCount + columnIndex]),
+  );
 }
 
 /** A virtualized list of the selected workspace's records, with its loading and error states. */
@@ -26,6 +34,7 @@ export function QueryList<Item extends { id: string }>({
   query,
   items = query.data,
   renderItem,
+  columnCount = 1,
   header,
   footer,
   emptyState,
@@ -36,11 +45,19 @@ export function QueryList<Item extends { id: string }>({
 
   return (
     <FlatList
-      data={items}
+      data={splitIntoRows(items ?? [], columnCount)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      keyExtractor={(item) => item.id}
-      renderItem={renderItem}
+      keyExtractor={(row) => String(row[0]?.id)}
+      renderItem={({ item: row, index: rowIndex }) => (
+        <View style={styles.row}>
+          {row.map((item, columnIndex) => (
+            <View key={item?.id ?? columnIndex} style={styles.cell}>
+              {item && renderItem({ item, index: rowIndex * columnCount + columnIndex })}
+            </View>
+          ))}
+        </View>
+      )}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
@@ -58,5 +75,7 @@ export function QueryList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  row: { flexDirection: 'row', gap: spacing.md },
+  cell: { flex: 1 },
   header: { gap: spacing.md, paddingBottom: spacing.md },
 });

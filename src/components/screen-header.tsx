@@ -21,11 +21,12 @@ export interface ScreenHeaderContent {
 }
 
 interface ScreenHeaderProps extends ScreenHeaderContent {
+  maxWidth: number;
   scrollOffset: SharedValue<number>;
 }
 
 /** Collapses by scale and opacity only: a change in height would move the content that is being scrolled. */
-export function ScreenHeader({ title, subtitle, hasBackButton, action, scrollOffset }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, hasBackButton, action, maxWidth, scrollOffset }: ScreenHeaderProps) {
   const shadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), COLLAPSE_RANGE, [0, 1], Extrapolation.CLAMP),
   }));
@@ -38,7 +39,7 @@ export function ScreenHeader({ title, subtitle, hasBackButton, action, scrollOff
   return (
     <View style={styles.header}>
       <Animated.View style={[styles.shade, shadeStyle]} />
-      <View style={styles.row}>
+      <View style={[styles.row, { maxWidth }]}>
         <View style={styles.side}>{hasBackButton && <BackButton />}</View>
         <View style={styles.titles}>
           <Animated.View style={titleStyle}>
@@ -70,7 +71,6 @@ const styles = StyleSheet.create({
   row: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: sizes.contentMaxWidth,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -19,13 +19,23 @@ interface ScreenProps extends ScreenHeaderContent {
   footer?: ReactNode;
   /** When false, `children` fill the space and set their own margins, as a virtualized list does. */
   isScrollable?: boolean;
-  /** The tab bar already covers the bottom inset. */
+  /** The tab navigator already covers the bottom inset. */
   isTab?: boolean;
+  /** Limits the header and the content. The default suits a form. */
+  maxWidth?: number;
   refreshControl?: ScrollViewProps['refreshControl'];
   children: ReactNode;
 }
 
-export function Screen({ footer, isScrollable = true, isTab, refreshControl, children, ...header }: ScreenProps) {
+export function Screen({
+  footer,
+  isScrollable = true,
+  isTab,
+  maxWidth = sizes.formMaxWidth,
+  refreshControl,
+  children,
+  ...header
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const scrollOffset = useSharedValue(0);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -34,7 +44,7 @@ export function Screen({ footer, isScrollable = true, isTab, refreshControl, chi
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
-      <ScreenHeader {...header} scrollOffset={scrollOffset} />
+      <ScreenHeader {...header} maxWidth={maxWidth} scrollOffset={scrollOffset} />
       <OfflineBar />
       {isScrollable ? (
         <KeyboardAwareScrollView
@@ -45,10 +55,12 @@ export function Screen({ footer, isScrollable = true, isTab, refreshControl, chi
           onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
           contentContainerStyle={styles.scrollContent}
         >
-          <View style={[styles.column, styles.padded, { paddingBottom: spacing.xxxl + contentInset }]}>{children}</View>
+          <View style={[styles.column, styles.padded, { maxWidth, paddingBottom: spacing.xxxl + contentInset }]}>
+            {children}
+          </View>
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.column, styles.filling, { paddingBottom: contentInset }]}>{children}</View>
+        <View style={[styles.column, styles.filling, { maxWidth, paddingBottom: contentInset }]}>{children}</View>
       )}
       {footer && (
         <ActionBar bottomInset={bottomInset} onHeightChange={setFooterHeight}>
@@ -62,7 +74,7 @@ export function Screen({ footer, isScrollable = true, isTab, refreshControl, chi
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   scrollContent: { flexGrow: 1 },
-  column: { alignSelf: 'center', width: '100%', maxWidth: sizes.contentMaxWidth },
+  column: { alignSelf: 'center', width: '100%' },
   padded: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   filling: { flex: 1 },
 });

@@ -44,6 +44,10 @@ test.each(avatarColors)('initials are legible on $background', ({ foreground, ba
   expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });
 
+test('an unselected rail label is legible', () => {
+  expect(getContrast(colors.peach, colors.brandDark)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
+
 test('a placeholder is legible', () => {
   expect(getContrast(colors.placeholder, colors.page)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });

@@ -8,6 +8,7 @@ export const colors = {
   brandText: '#AC3A0B',
   brandLight: '#EF7A35',
   brandHighlight: '#FB923C',
+  brandGlow: 'rgba(239, 122, 53, 0.1)',
   brandDark: '#9A3412',
   brandDarkest: '#7C2D12',
   heading: '#21130C',

@@ -19,4 +19,7 @@ export const sizes = {
   wideContentMaxWidth: 1180,
   formMaxWidth: 620,
   authMaxWidth: 440,
+  columnPairMaxWidth: 980,
+  railWidth: 92,
+  expandedRailWidth: 232,
 } as const;

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.cardBorder,
   },
-  link: { marginBottom: spacing.md },
+  link: { flexGrow: 1, justifyContent: 'space-between', marginBottom: spacing.md },
   pressed: { backgroundColor: colors.cream },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },

@@ -12,7 +12,8 @@ import { RoundButton } from '@/src/components/round-button';
 import { Screen } from '@/src/components/screen';
 import { SearchField } from '@/src/components/search-field';
 import { matchesSearch } from '@/src/lib/search-text';
-import { spacing } from '@/src/theme/spacing';
+import { useWindowLayout } from '@/src/lib/use-window-layout';
+import { sizes, spacing } from '@/src/theme/spacing';
 
 import { BranchLink } from './branch-card';
 import { openNewBranchForm } from './branch-navigation';
@@ -41,6 +42,7 @@ function NoBranches({ canAdd }: { canAdd: boolean }) {
 export function BranchesScreen() {
   const { t } = useTranslation();
   const isOwner = useWorkspace().role === 'owner';
+  const { isWide } = useWindowLayout();
   const [searchText, setSearchText] = useState('');
   const branchesQuery = useBranches();
   const branches = branchesQuery.data ?? [];
@@ -53,6 +55,7 @@ export function BranchesScreen() {
       title={t('common.tabs.branches')}
       subtitle={branchCount > 1 ? t('branches.openSummary', { openCount, branchCount }) : undefined}
       isTab
+      maxWidth={sizes.wideContentMaxWidth}
       isScrollable={false}
       action={
         isOwner && (
@@ -69,6 +72,7 @@ export function BranchesScreen() {
       <QueryList
         query={branchesQuery}
         items={searchBranches(branches, searchText)}
+        columnCount={isWide ? 2 : 1}
         renderItem={({ item }) => <BranchLink branch={item} />}
         header={
           <>

@@ -14,7 +14,9 @@ export function AssignedBranches({ role, branchIds }: Pick<Membership, 'role' | 
   const { t } = useTranslation();
   const language = useLanguage();
   const branches = useBranches().data?.filter(({ id }) => branchIds.includes(id)) ?? [];
-  const names = role === 'owner' ? t('team.allBranches') : formatBranchNames(branches, language);
+  // Archiving a branch can leave a manager or a staff member without any.
+  const assignedNames = branchIds.length === 0 ? t('team.noAssignedBranch') : formatBranchNames(branches, language);
+  const names = role === 'owner' ? t('team.allBranches') : assignedNames;
 
   if (!names) return null;
   return (

@@ -12,6 +12,8 @@ import { useServerTime } from '@/src/lib/use-server-time';
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/spacing';
 
+import { AssignedBranches } from './assigned-branches';
+
 export function MemberCard({ member }: { member: Membership }) {
   const { t } = useTranslation();
   const date = formatDate(getQatarDate(member.createdAt), useServerTime(MINUTE_MS));
@@ -27,6 +29,7 @@ export function MemberCard({ member }: { member: Membership }) {
           </Text>
         )}
         <Text variant="detail">{`${t(`common.roles.${member.role}`)} · ${t('team.member.addedOn', { date })}`}</Text>
+        <AssignedBranches role={member.role} branchIds={member.branchIds} />
       </View>
     </Card>
   );

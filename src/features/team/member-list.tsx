@@ -12,7 +12,7 @@ import { MemberRow } from './member-row';
 import { openInviteForm } from './team-navigation';
 import { TeamStatistics } from './team-statistics';
 
-export function MemberList() {
+export function MemberList({ columnCount }: { columnCount: number }) {
   const { t } = useTranslation();
   const { role } = useWorkspace();
   const userId = useMe().data?.id;
@@ -25,6 +25,7 @@ export function MemberList() {
   return (
     <QueryList
       query={membersQuery}
+      columnCount={columnCount}
       header={
         members.length > 0 && (
           <>
@@ -37,6 +38,7 @@ export function MemberList() {
         <MemberRow
           member={item}
           isCurrentUser={item.userId === userId}
+          isStandalone={columnCount > 1}
           isFirst={index === 0}
           isLast={index === members.length - 1}
         />

@@ -18,11 +18,13 @@ interface MemberRowProps {
   /** The rows of a virtualized list have no common parent, so the first and the last draw the card's corners. */
   isFirst: boolean;
   isLast: boolean;
+  /** In a grid, each member is a card of its own. */
+  isStandalone: boolean;
 }
 
-export function MemberRow({ member, isCurrentUser, isFirst, isLast }: MemberRowProps) {
+export function MemberRow({ member, isCurrentUser, isFirst, isLast, isStandalone }: MemberRowProps) {
   const { t } = useTranslation();
-  const rowStyle = [styles.row, isFirst && styles.first, isLast && styles.last];
+  const rowStyle = [styles.row, isFirst && styles.first, isLast && styles.last, isStandalone && styles.standalone];
   const content = (
     <>
       <Avatar name={member.displayName} imageUrl={member.photoUrl} seed={member.userId} />
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
   last: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
+  standalone: { flexGrow: 1, marginBottom: spacing.md, borderTopWidth: 1, borderRadius: radii.card },
   pressed: { backgroundColor: colors.cream },
   lines: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },

@@ -15,6 +15,14 @@ test('a member row shows the name, role, address and branches', async () => {
   expect(screen.getByRole('link')).toHaveTextContent(/Maria Santos.*Manager.*maria@example\.com.*West Bay.*Lusail/);
 });
 
+test('a member whose only branch was archived is listed with No branch', async () => {
+  installFakeTeam({ members: [buildMembership({ branchIds: [] })] });
+
+  await renderApp({ path: '/team' });
+
+  expect(screen.getByRole('link')).toHaveTextContent(/Maria Santos.*No branch/);
+});
+
 test('the tiles count managers, staff and pending invites', async () => {
   installFakeTeam({ members: [buildMembership(), buildMembership({ id: 'membership-3' })], invites: [buildInvite()] });
 

@@ -8,13 +8,14 @@ import { RoundButton } from '@/src/components/round-button';
 import { Screen } from '@/src/components/screen';
 import { SegmentedControl, type Segment } from '@/src/components/segmented-control';
 import { canManageTeam } from '@/src/lib/roles';
-import { spacing } from '@/src/theme/spacing';
+import { useWindowLayout } from '@/src/lib/use-window-layout';
+import { sizes, spacing } from '@/src/theme/spacing';
 
 import { InviteList } from './invite-list';
 import { MemberList } from './member-list';
+import { TeamColumn } from './team-column';
 import { openInviteForm, type TeamSegment } from './team-navigation';
-
-const SEGMENT_LISTS = { members: MemberList, invites: InviteList };
+import { useRevokeSheet } from './use-revoke-sheet';
 
 export function TeamScreen() {
   const { t } = useTranslation();
@@ -26,12 +27,16 @@ export function TeamScreen() {
   ];
   const requestedSegment = segments.find(({ value }) => value === params.segment)?.value;
   const segment = canManage && requestedSegment ? requestedSegment : 'members';
-  const SegmentList = SEGMENT_LISTS[segment];
+  const { isWide } = useWindowLayout();
+  const showsBothLists = canManage && isWide;
+  // Outside InviteList, which unmounts when the window narrows to the members segment.
+  const { openRevokeSheet, revokeSheet } = useRevokeSheet();
 
   return (
     <Screen
       title={t('team.title')}
       isTab
+      maxWidth={sizes.wideContentMaxWidth}
       isScrollable={false}
       action={
         canManage && (
@@ -44,7 +49,7 @@ export function TeamScreen() {
         )
       }
     >
-      {canManage && (
+      {canManage && !isWide && (
         <View style={styles.segments}>
           <SegmentedControl
             segments={segments}
@@ -53,11 +58,24 @@ export function TeamScreen() {
           />
         </View>
       )}
-      <SegmentList />
+      <View style={styles.columns}>
+        {(showsBothLists || segment === 'members') && (
+          <TeamColumn title={showsBothLists ? t('team.segments.members') : undefined}>
+            <MemberList columnCount={isWide && !canManage ? 2 : 1} />
+          </TeamColumn>
+        )}
+        {(showsBothLists || segment === 'invites') && (
+          <TeamColumn title={showsBothLists ? t('team.segments.invites') : undefined}>
+            <InviteList onRevoke={openRevokeSheet} />
+          </TeamColumn>
+        )}
+      </View>
+      {revokeSheet}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
   segments: { paddingTop: spacing.xs, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
 });

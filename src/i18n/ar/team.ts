@@ -4,6 +4,7 @@ export const team = {
   statistics: { managers: 'المديرون', staff: 'الموظفون', invites: 'دعوات معلّقة' },
   you: 'أنت',
   allBranches: 'كل الفروع',
+  noAssignedBranch: 'بدون فرع',
   listSeparator: '، ',
   readOnly: 'هؤلاء زملاؤك في فروعك. تعديل فريق العمل متاح للمالك أو المدير فقط.',
   ownerOnly: { title: 'أنت وحدك حتى الآن', detail: 'ادعُ المديرين والموظفين ليتابعوا الطلبات معك.' },

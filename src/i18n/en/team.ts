@@ -4,6 +4,7 @@ export const team = {
   statistics: { managers: 'Managers', staff: 'Staff', invites: 'Invites waiting' },
   you: 'You',
   allBranches: 'All branches',
+  noAssignedBranch: 'No branch',
   listSeparator: ', ',
   readOnly: 'These are the people at your branches. Only the owner or a manager can change the team.',
   ownerOnly: { title: 'It is just you so far', detail: 'Invite managers and staff to share the work.' },
