@@ -98,6 +98,7 @@ export default function createConfig(): ExpoConfig {
           motionUsagePermission: false,
         },
       ],
+      ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
       ['react-native-maps', { androidGoogleMapsApiKey: getAndroidMapsKey() }],
       // React Native Firebase requires dynamic frameworks.
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],

@@ -1,5 +1,7 @@
 import { Stack } from 'expo-router';
 
+import { AlarmBanner } from '@/src/features/alarm/alarm-banner';
+import { AlarmEffects } from '@/src/features/alarm/alarm-effects';
 import { SessionGuard } from '@/src/root/session-guard';
 import { stackOptions } from '@/src/root/stack-options';
 import { WorkspaceGuard } from '@/src/root/workspace-guard';
@@ -10,6 +12,8 @@ export default function WorkspaceLayout() {
   return (
     <SessionGuard>
       <WorkspaceGuard>
+        <AlarmEffects />
+        <AlarmBanner />
         <Stack screenOptions={stackOptions} />
       </WorkspaceGuard>
     </SessionGuard>

@@ -1,5 +1,6 @@
 import type { Services } from '@/src/services/types';
 
+import { createAlarmSound } from './alarm-sound';
 import { crashReporter } from './crash-reporter';
 import { dateTimePicker } from './date-time-picker';
 import { imagePicker } from './image-picker';
@@ -7,11 +8,13 @@ import { layoutDirection } from './layout-direction';
 import { locationService } from './location-service';
 import { mapPicker } from './map-picker';
 import { createNetworkMonitor } from './network-monitor';
+import { printer } from './printer';
 import { createPushService } from './push-service';
 import { qrScanner } from './qr-scanner';
 import { STORAGE_KEYS } from './storage-keys';
 import { systemUi } from './system-ui';
 import { tokenStore } from './token-store';
+import { wakeLock } from './wake-lock';
 
 export function createPreviewServices(): Services {
   // Browser tests supply the address at run time, because an export caches inlined environment variables.
@@ -29,6 +32,9 @@ export function createPreviewServices(): Services {
     mapPicker,
     location: locationService,
     systemUi,
+    alarmSound: createAlarmSound(),
+    wakeLock,
+    printer,
     push: createPushService(),
   };
 }

@@ -51,6 +51,15 @@ test('passes the Maps key to the react-native-maps plugin', () => {
   expect(createConfig().plugins).toContainEqual(['react-native-maps', { androidGoogleMapsApiKey: 'maps-key' }]);
 });
 
+test('declares neither the microphone nor background audio', () => {
+  setEnvironment({});
+
+  expect(createConfig().plugins).toContainEqual([
+    'expo-audio',
+    { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+  ]);
+});
+
 test('omits the Firebase plugins without service files', () => {
   setEnvironment({});
 

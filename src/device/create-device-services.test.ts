@@ -5,6 +5,7 @@ import { createDeviceServices } from './create-device-services';
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
 jest.mock('@react-native-community/netinfo', () => ({ configure() {} }));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-audio', () => ({ createAudioPlayer() {}, setAudioModeAsync() {} }));
 jest.mock('expo-location', () => ({}));
 jest.mock('react-native-maps', () => ({}));
 jest.mock('expo-image-manipulator', () => ({}));

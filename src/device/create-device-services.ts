@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import type { Services } from '@/src/services/types';
 
+import { createAlarmSound } from './alarm-sound';
 import { createCrashReporter } from './crash-reporter';
 import { dateTimePicker } from './date-time-picker';
 import { imagePicker } from './image-picker';
@@ -9,9 +10,11 @@ import { layoutDirection } from './layout-direction';
 import { locationService } from './location-service';
 import { mapPicker } from './map-picker';
 import { createNetworkMonitor } from './network-monitor';
+import { printer } from './printer';
 import { qrScanner } from './qr-scanner';
 import { systemUi } from './system-ui';
 import { tokenStore } from './token-store';
+import { wakeLock } from './wake-lock';
 
 export function createDeviceServices(): Services {
   const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
@@ -28,6 +31,9 @@ export function createDeviceServices(): Services {
     mapPicker,
     location: locationService,
     systemUi,
+    alarmSound: createAlarmSound(),
+    wakeLock,
+    printer,
     push: null,
   };
 }

@@ -92,6 +92,32 @@ export interface SystemUi {
   lockOrientation(): Promise<void>;
 }
 
+export interface AlarmSound {
+  /** Plays the sound once from its start, also in silent mode. */
+  play(): void;
+  stop(): void;
+}
+
+/** Keeps the screen on while the app is in the foreground. */
+export interface WakeLock {
+  acquire(): Promise<void>;
+  release(): Promise<void>;
+}
+
+export interface PrintDocument {
+  /** The file name of a shared PDF, without its extension. */
+  name: string;
+  html: string;
+  widthMm: number;
+  heightMm: number;
+}
+
+/** Each function opens a system dialog, and also resolves when the user cancels it. */
+export interface Printer {
+  print(document: PrintDocument): Promise<void>;
+  sharePdf(document: PrintDocument): Promise<void>;
+}
+
 export interface PushMessage {
   type: 'order.created' | 'order.updated';
   orderId: string;
@@ -118,6 +144,9 @@ export interface Services {
   mapPicker: MapPicker;
   location: LocationService;
   systemUi: SystemUi;
+  alarmSound: AlarmSound;
+  wakeLock: WakeLock;
+  printer: Printer;
   /** Null while no push provider is configured. */
   push: PushService | null;
 }

@@ -4,6 +4,7 @@ import type {
   ImagePickResult,
   LocationResult,
   PermissionStatus,
+  PrintDocument,
   PushMessage,
   QrScannerViewProps,
   Services,
@@ -40,7 +41,13 @@ function FakeCameraView(props: QrScannerViewProps) {
 /** In-memory services, with the device state behind them for a test to read and change. */
 export function createFakeDevice(options: FakeDeviceOptions = {}) {
   const { token = null, isRtl = false, isOnline = true, cameraPermission = 'undetermined' } = options;
-  const state = { token, cameraPermission, cameraPromptAnswer: 'granted' as PermissionStatus };
+  const state = {
+    token,
+    cameraPermission,
+    cameraPromptAnswer: 'granted' as PermissionStatus,
+    isAlarmPlaying: false,
+    isWakeLockHeld: false,
+  };
   const network = createEmitter<boolean>();
   const pushMessages = createEmitter<PushMessage>();
 
@@ -85,6 +92,18 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
       ),
     },
     systemUi: { openSettings: jest.fn(() => Promise.resolve()), lockOrientation: () => Promise.resolve() },
+    alarmSound: {
+      play: jest.fn(() => void (state.isAlarmPlaying = true)),
+      stop: () => void (state.isAlarmPlaying = false),
+    },
+    wakeLock: {
+      acquire: () => Promise.resolve(void (state.isWakeLockHeld = true)),
+      release: () => Promise.resolve(void (state.isWakeLockHeld = false)),
+    },
+    printer: {
+      print: jest.fn((_document: PrintDocument) => Promise.resolve()),
+      sharePdf: jest.fn((_document: PrintDocument) => Promise.resolve()),
+    },
     push: {
       register: jest.fn(() => Promise.resolve('push-token')),
       onMessage: pushMessages.subscribe,
