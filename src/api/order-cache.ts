@@ -1,9 +1,11 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { isOrderOpen } from '@/src/lib/order-status';
+import { useStreamStore } from '@/src/stores/stream-store';
 
+import { listRecountedProducts, refetchProductList } from './product-cache';
 import { queryKeys } from './query-keys';
-import type { Order, OrderPage, Product } from './schema';
+import type { Order, OrderPage } from './schema';
 
 /**
  * Keyed by id, so that a change leaves the identity of every other order intact. An order that closes stays until
@@ -30,13 +32,10 @@ export function mergeFetchedOrders(fetched: Order[], cacheAtStart: OrdersById, c
   return merged;
 }
 
-/** Accepting an order changes the remaining count of its products that have a daily limit. */
-function refetchLimitedProducts(queryClient: QueryClient, { workspaceId, items }: Order): void {
-  const queryKey = queryKeys.products(workspaceId);
-  const hasLimitedProduct = queryClient
-    .getQueryData<Product[]>(queryKey)
-    ?.some(({ id, dailyLimit }) => dailyLimit !== null && items.some(({ productId }) => productId === id));
-  if (hasLimitedProduct) void queryClient.invalidateQueries({ queryKey });
+/** While the stream is live, its order event refetches the recounted products one by one. */
+function refetchCountsWithoutStream(queryClient: QueryClient, order: Order): void {
+  if (useStreamStore.getState().status === 'live') return;
+  if (listRecountedProducts(queryClient, order).length > 0) refetchProductList(queryClient, order.workspaceId);
 }
 
 /** Applies an order from an event or a response to every query that shows it. */
@@ -47,7 +46,7 @@ export function storeOrder(queryClient: QueryClient, order: Order): void {
   queryClient.setQueryData<OrdersById>(queryKeys.openOrders, (orders) => ({ ...orders, [order.id]: order }));
   queryClient.setQueryData<Order>(queryKeys.order(order.id), (detail) => detail && getNewerOrder(detail, order));
   void queryClient.invalidateQueries({ queryKey: queryKeys.orderHistory(order.id) });
-  if (order.status === 'accepted') refetchLimitedProducts(queryClient, order);
+  refetchCountsWithoutStream(queryClient, order);
   if (!cached || !isOrderOpen(order)) void queryClient.invalidateQueries({ queryKey: queryKeys.orderSummaries });
   if (!isOrderOpen(order)) void queryClient.invalidateQueries({ queryKey: queryKeys.doneOrderLists });
 }

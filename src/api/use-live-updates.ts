@@ -7,10 +7,13 @@ import { useIsOnline } from '@/src/lib/use-is-online';
 import { useServices } from '@/src/services/services-context';
 import { useStreamStore } from '@/src/stores/stream-store';
 
+import { useApi } from './api-context';
+import type { ApiClient } from './client';
 import { storeOrder } from './order-cache';
 import { openOrderStream } from './order-stream';
+import { listRecountedProducts, refetchProduct } from './product-cache';
 import { queryKeys } from './query-keys';
-import type { ResourceChange } from './schema';
+import type { Order, ResourceChange } from './schema';
 
 export const DISCONNECTED_POLL_INTERVAL_MS = 15 * SECOND_MS;
 const CONNECTED_POLL_INTERVAL_MS = 60 * SECOND_MS;
@@ -31,15 +34,23 @@ function getResourceKey({ resource, workspaceId }: ResourceChange): QueryKey {
   return [...queryKeys.workspaceData(workspaceId), resource];
 }
 
-function refetchResource(queryClient: QueryClient, change: ResourceChange): void {
-  void queryClient.invalidateQueries({ queryKey: getResourceKey(change) });
+function applyOrderEvent(api: ApiClient, queryClient: QueryClient, order: Order): void {
+  storeOrder(queryClient, order);
+  for (const product of listRecountedProducts(queryClient, order)) refetchProduct(api, queryClient, product);
+}
+
+function refetchResource(api: ApiClient, queryClient: QueryClient, change: ResourceChange): void {
+  const { workspaceId, productId } = change;
+  if (productId) refetchProduct(api, queryClient, { workspaceId, productId });
+  else void queryClient.invalidateQueries({ queryKey: getResourceKey(change) });
   // The set-up checklist depends on every resource.
-  void queryClient.invalidateQueries({ queryKey: queryKeys.setup(change.workspaceId) });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.setup(workspaceId) });
 }
 
 /** Keeps the cache current through the order stream, push messages and polling. */
 export function useLiveUpdates(): void {
   const { apiUrl, networkMonitor, push } = useServices();
+  const api = useApi();
   const queryClient = useQueryClient();
   const isLive = useStreamStore((stream) => stream.status === 'live');
   const isForeground = useIsForeground();
@@ -52,8 +63,8 @@ export function useLiveUpdates(): void {
         useStreamStore.setState({ status: 'live' });
         void refetchAfterSubscription(queryClient);
       },
-      onOrder: (order) => storeOrder(queryClient, order),
-      onResourceChange: (change) => refetchResource(queryClient, change),
+      onOrder: (order) => applyOrderEvent(api, queryClient, order),
+      onResourceChange: (change) => refetchResource(api, queryClient, change),
       onDisconnect: () => {
         useStreamStore.setState({ status: 'reconnecting' });
         networkMonitor.checkReachability();
@@ -65,7 +76,7 @@ export function useLiveUpdates(): void {
       closeStream();
       useStreamStore.setState({ status: 'connecting' });
     };
-  }, [apiUrl, isActive, networkMonitor, queryClient]);
+  }, [api, apiUrl, isActive, networkMonitor, queryClient]);
 
   // `refetchInterval` would not do: every write to the cache restarts its timer.
   useEffect(() => {

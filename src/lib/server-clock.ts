@@ -14,3 +14,7 @@ export function synchronizeServerClock(dateHeader: string): void {
   const differenceMs = Date.parse(dateHeader) - getServerTime();
   if (Math.abs(differenceMs) > CLOCK_TOLERANCE_MS) clockOffsetMs += differenceMs;
 }
+
+export function convertToServerTime(deviceTimeMs: number): number {
+  return deviceTimeMs + clockOffsetMs;
+}

@@ -1,4 +1,4 @@
-import type { Category, Product, VariantGroup } from '@/src/api/schema';
+import type { Category, Product, VariantGroup, VariantOption } from '@/src/api/schema';
 
 export function buildCategory(overrides: Partial<Category> = {}): Category {
   return {
@@ -7,6 +7,18 @@ export function buildCategory(overrides: Partial<Category> = {}): Category {
     nameEn: 'Mains',
     nameAr: 'الأطباق الرئيسية',
     sortIndex: 0,
+    ...overrides,
+  };
+}
+
+export function buildVariantOption(overrides: Partial<VariantOption> = {}): VariantOption {
+  return {
+    id: 'option-1',
+    nameEn: 'Regular',
+    nameAr: 'عادي',
+    priceDeltaQar: '0.00',
+    unavailableBranchIds: [],
+    unavailableUntil: {},
     ...overrides,
   };
 }
@@ -21,8 +33,8 @@ export function buildVariantGroup(overrides: Partial<VariantGroup> = {}): Varian
     min: 1,
     max: 1,
     options: [
-      { id: 'option-1', nameEn: 'Regular', nameAr: 'عادي', priceDeltaQar: '0.00' },
-      { id: 'option-2', nameEn: 'Large', nameAr: 'كبير', priceDeltaQar: '5.00' },
+      buildVariantOption(),
+      buildVariantOption({ id: 'option-2', nameEn: 'Large', nameAr: 'كبير', priceDeltaQar: '5.00' }),
     ],
     ...overrides,
   };
@@ -40,6 +52,8 @@ export function buildProduct(overrides: Partial<Product> = {}): Product {
     priceQar: '25.50',
     imageUrl: null,
     availableBranchIds: ['branch-1'],
+    unavailableUntil: {},
+    unorderableBranchIds: [],
     dailyLimit: null,
     soldToday: {},
     soldOutBranchIds: [],

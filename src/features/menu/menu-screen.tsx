@@ -16,15 +16,17 @@ import { TextLink } from '@/src/components/text-link';
 import { canEditMenu } from '@/src/lib/roles';
 import { useIsOnline } from '@/src/lib/use-is-online';
 import { colors } from '@/src/theme/colors';
-import { spacing } from '@/src/theme/spacing';
+import { sizes, spacing } from '@/src/theme/spacing';
 
 import { useCategorySheet } from './categories/use-category-sheet';
+import { useSheetState } from './categories/use-sheet-state';
 import { EmptyMenu } from './empty-menu';
 import { BranchButton } from './list/branch-button';
 import { CategoryChips } from './list/category-chips';
 import { NoSearchResults } from './list/no-search-results';
 import { ProductList } from './list/product-list';
 import { openNewProduct } from './menu-navigation';
+import { StockSheet } from './stock/stock-sheet';
 import { useMenu } from './use-menu';
 
 export function MenuScreen() {
@@ -35,6 +37,8 @@ export function MenuScreen() {
   const branch = useSelectedBranch();
   const menu = useMenu();
   const { categorySheet, openNewCategory } = useCategorySheet();
+  const stockSheet = useSheetState<string>();
+  const stockProduct = menu.data?.products.find(({ id }) => id === stockSheet.subject);
   const [searchInput, setSearchInput] = useState('');
   const search = useDeferredValue(searchInput);
   const categories = menu.data?.categories ?? [];
@@ -53,7 +57,13 @@ export function MenuScreen() {
   );
 
   return (
-    <Screen title={t('menu.title')} isTab isScrollable={false} action={canEdit && addProductButton}>
+    <Screen
+      title={t('menu.title')}
+      isTab
+      maxWidth={sizes.wideContentMaxWidth}
+      isScrollable={false}
+      action={canEdit && addProductButton}
+    >
       {hasCategories && (
         <View style={styles.toolbar}>
           <View style={styles.actions}>
@@ -72,6 +82,7 @@ export function MenuScreen() {
           branchId={branch?.id}
           search={search}
           categoryId={categoryId}
+          onOpenStock={stockSheet.open}
           header={
             <View style={styles.notices}>
               <RefreshErrorBanner query={menu} />
@@ -92,6 +103,14 @@ export function MenuScreen() {
         </View>
       )}
       {categorySheet}
+      {stockProduct && branch && (
+        <StockSheet
+          product={stockProduct}
+          branch={branch}
+          isVisible={stockSheet.isVisible}
+          onClose={stockSheet.close}
+        />
+      )}
     </Screen>
   );
 }

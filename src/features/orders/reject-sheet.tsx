@@ -25,15 +25,20 @@ interface RejectSheetProps {
   order: Order;
   isVisible: boolean;
   onClose: () => void;
+  /** Called after a rejection whose reason contains the sold-out preset. */
+  onSoldOut: (order: Order) => void;
 }
 
-export function RejectSheet({ order, isVisible, onClose }: RejectSheetProps) {
+export function RejectSheet({ order, isVisible, onClose, onSoldOut }: RejectSheetProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [reason, setReason] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { submit, isBusy } = useOrderWrite(order, {
-    onSuccess: onClose,
+    onSuccess: (rejectedOrder) => {
+      onClose();
+      if (rejectedOrder.rejectReason?.includes(t('orders.reject.presets.soldOut'))) onSoldOut(rejectedOrder);
+    },
     onError: (error, retry) => {
       if (hasErrorCode(error, 'order_changed')) onClose();
       showErrorToast(error, retry);

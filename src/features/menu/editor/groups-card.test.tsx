@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { VariantGroup } from '@/src/api/schema';
 import { buildErrorResponse } from '@/src/testing/fake-api';
 import { installFakeProductEditor, UPDATE_PRODUCT_ROUTE } from '@/src/testing/fake-product-editor';
-import { buildProduct, buildVariantGroup } from '@/src/testing/menu-factories';
+import { buildProduct, buildVariantGroup, buildVariantOption } from '@/src/testing/menu-factories';
 import { advanceTime, renderApp } from '@/src/testing/render-app';
 import { fillField, pressButton, pressElement } from '@/src/testing/user-actions';
 
@@ -24,12 +24,14 @@ async function openEditor(variantGroups = [buildVariantGroup()]) {
 }
 
 function buildLargestGroups(): VariantGroup[] {
-  const options = Array.from({ length: 100 }, (_, index) => ({
-    id: `option-${index}`,
-    nameEn: `Topping ${index + 1}`,
-    nameAr: '',
-    priceDeltaQar: '1.00',
-  }));
+  const options = Array.from({ length: 100 }, (_, index) =>
+    buildVariantOption({
+      id: `option-${index}`,
+      nameEn: `Topping ${index + 1}`,
+      nameAr: '',
+      priceDeltaQar: '1.00',
+    }),
+  );
   return Array.from({ length: 20 }, (_, index) =>
     buildVariantGroup({ id: `group-${index}`, nameEn: `Layer ${index + 1}`, options }),
   );

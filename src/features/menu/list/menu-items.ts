@@ -4,7 +4,7 @@ import { matchesSearch } from '@/src/lib/search-text';
 export type MenuItem =
   | { type: 'category'; key: string; category: Category; productCount: number }
   | { type: 'emptyCategory'; key: string; category: Category }
-  | { type: 'product'; key: string; product: Product };
+  | { type: 'products'; key: string; products: Product[] };
 
 export interface MenuFilter {
   search: string;
@@ -21,8 +21,21 @@ export function groupProductsByCategory(products: Product[]): Map<string, Produc
   return productsByCategoryId;
 }
 
+function buildProductItems(products: Product[], columnCount: number): MenuItem[] {
+  return products.flatMap((product, index): MenuItem[] =>
+    index % columnCount === 0
+      ? [{ type: 'products', key: product.id, products: products.slice(index, index + columnCount) }]
+      : [],
+  );
+}
+
 /** The rows of the Menu tab. A search covers the names in both languages and omits categories without a match. */
-export function buildMenuItems(categories: Category[], products: Product[], filter: MenuFilter): MenuItem[] {
+export function buildMenuItems(
+  categories: Category[],
+  products: Product[],
+  filter: MenuFilter,
+  columnCount: number,
+): MenuItem[] {
   const isSearching = filter.search.trim() !== '';
   const productsByCategoryId = groupProductsByCategory(
     isSearching
@@ -35,12 +48,7 @@ export function buildMenuItems(categories: Category[], products: Product[], filt
     .flatMap((category): MenuItem[] => {
       const categoryProducts = productsByCategoryId.get(category.id) ?? [];
       const heading: MenuItem = { type: 'category', key: category.id, category, productCount: categoryProducts.length };
-      if (categoryProducts.length > 0) {
-        return [
-          heading,
-          ...categoryProducts.map((product): MenuItem => ({ type: 'product', key: product.id, product })),
-        ];
-      }
+      if (categoryProducts.length > 0) return [heading, ...buildProductItems(categoryProducts, columnCount)];
       return isSearching ? [] : [heading, { type: 'emptyCategory', key: `${category.id}/empty`, category }];
     });
 }

@@ -1,13 +1,14 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { queryKeys } from '@/src/api/query-keys';
 import type { Category, Product } from '@/src/api/schema';
 import { useWorkspace } from '@/src/api/workspaces';
 import { useRefreshControl } from '@/src/components/use-refresh-control';
 import { canEditMenu } from '@/src/lib/roles';
+import { useWindowLayout } from '@/src/lib/use-window-layout';
 import { spacing } from '@/src/theme/spacing';
 
 import { CategoryHeading } from './category-heading';
@@ -22,12 +23,13 @@ interface ProductListProps extends MenuFilter {
   /** The device's time when `products` was fetched. */
   fetchedAtMs: number;
   branchId: string | undefined;
+  onOpenStock(productId: string): void;
   header: ReactElement;
   emptyState: ReactElement;
 }
 
 export function ProductList(props: ProductListProps) {
-  const { categories, products, fetchedAtMs, branchId, search, categoryId, header, emptyState } = props;
+  const { categories, products, fetchedAtMs, branchId, search, categoryId, onOpenStock, header, emptyState } = props;
   const workspace = useWorkspace();
   const canEdit = canEditMenu(workspace.role);
   const queryClient = useQueryClient();
@@ -35,9 +37,10 @@ export function ProductList(props: ProductListProps) {
   const refreshControl = useRefreshControl(() => queryClient.invalidateQueries({ queryKey }));
   const getRemainingCount = useRemainingCount(branchId, fetchedAtMs);
   const listRef = useRef<FlashListRef<MenuItem>>(null);
+  const columnCount = useWindowLayout().isWide ? 2 : 1;
   const items = useMemo(
-    () => buildMenuItems(categories, products, { search, categoryId }),
-    [categories, products, search, categoryId],
+    () => buildMenuItems(categories, products, { search, categoryId }, columnCount),
+    [categories, products, search, categoryId, columnCount],
   );
 
   useEffect(() => {
@@ -50,14 +53,22 @@ export function ProductList(props: ProductListProps) {
         return <CategoryHeading category={item.category} productCount={item.productCount} />;
       case 'emptyCategory':
         return <EmptyCategoryRow category={item.category} canEdit={canEdit} />;
-      case 'product':
+      case 'products':
         return (
-          <ProductRow
-            product={item.product}
-            branchId={branchId}
-            remainingCount={getRemainingCount(item.product)}
-            canEdit={canEdit}
-          />
+          <View style={styles.columns}>
+            {item.products.map((product, columnIndex) => (
+              // A key of the product's id would prevent the list from recycling the row.
+              <ProductRow
+                key={columnIndex}
+                product={product}
+                branchId={branchId}
+                remainingCount={getRemainingCount(product)}
+                canEdit={canEdit}
+                onOpenStock={onOpenStock}
+              />
+            ))}
+            {item.products.length < columnCount && <View style={styles.emptyColumn} />}
+          </View>
         );
     }
   }
@@ -83,4 +94,6 @@ export function ProductList(props: ProductListProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  columns: { flexDirection: 'row', gap: spacing.xxxl },
+  emptyColumn: { flex: 1 },
 });

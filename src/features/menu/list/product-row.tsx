@@ -2,21 +2,25 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useIsAvailable } from '@/src/api/availability';
+import { useAvailability } from '@/src/api/availability';
 import type { Product } from '@/src/api/schema';
 import { RemoteImage } from '@/src/components/remote-image';
 import { StatusPill } from '@/src/components/status-pill';
 import { Text } from '@/src/components/text';
 import { useLanguage } from '@/src/i18n/use-language';
+import { isolateText } from '@/src/lib/bidi';
 import { localizeName } from '@/src/lib/language';
 import { formatMoney } from '@/src/lib/money';
+import { countUnavailableOptions, listBlockingGroups } from '@/src/lib/stock';
 import { colors } from '@/src/theme/colors';
 import { interactionStyles } from '@/src/theme/motion';
 import { spacing } from '@/src/theme/spacing';
 
 import { openProduct } from '../menu-navigation';
+import { formatReturnTime } from '../stock/format-return-time';
 import { AvailabilitySwitch } from './availability-switch';
 import { StockBadge } from './stock-badge';
+import { StockButton } from './stock-button';
 
 const ROW_HEIGHT = 72;
 const IMAGE_SIZE = 56;
@@ -27,14 +31,20 @@ interface ProductRowProps {
   branchId: string | undefined;
   remainingCount: number | null;
   canEdit: boolean;
+  onOpenStock(productId: string): void;
 }
 
 /** Memoized: the cache keeps the identity of unchanged products, so a change renders one row. */
-export const ProductRow = memo(function ProductRow({ product, branchId, remainingCount, canEdit }: ProductRowProps) {
+export const ProductRow = memo(function ProductRow(props: ProductRowProps) {
+  const { product, branchId, remainingCount, canEdit, onOpenStock } = props;
   const { t } = useTranslation();
   const language = useLanguage();
-  const isAvailable = useIsAvailable(product, branchId);
-  const isOrderable = isAvailable && remainingCount !== 0;
+  const name = localizeName(product, language);
+  const { available: isAvailable, unavailableUntil } = useAvailability(product, branchId);
+  const unavailableOptionCount = branchId ? countUnavailableOptions(product, branchId) : 0;
+  const blockingGroups = branchId ? listBlockingGroups(product, branchId) : [];
+  const blockingGroupNames = blockingGroups.map((group) => isolateText(localizeName(group, language)));
+  const isOrderable = isAvailable && remainingCount !== 0 && blockingGroups.length === 0;
 
   const summary = (
     <>
@@ -43,15 +53,28 @@ export const ProductRow = memo(function ProductRow({ product, branchId, remainin
       </View>
       <View style={styles.texts}>
         <Text variant="rowTitle" color={isOrderable ? undefined : colors.tertiary} numberOfLines={2}>
-          {localizeName(product, language)}
+          {name}
         </Text>
         <View style={styles.facts}>
           <Text variant="caption" isLtr>
             {formatMoney(product.priceQar)}
           </Text>
           {remainingCount !== null && <StockBadge remainingCount={remainingCount} />}
-          {!isAvailable && <StatusPill tone="neutral" label={t('menu.unavailable')} />}
+          {!isAvailable && (
+            <StatusPill
+              tone="neutral"
+              label={unavailableUntil ? formatReturnTime(unavailableUntil) : t('menu.unavailable')}
+            />
+          )}
+          {unavailableOptionCount > 0 && (
+            <StatusPill tone="warning" label={t('stock.optionsOff', { count: unavailableOptionCount })} />
+          )}
         </View>
+        {blockingGroups.length > 0 && (
+          <Text variant="error">
+            {t('stock.unorderable', { groups: blockingGroupNames.join(t('stock.groupSeparator')) })}
+          </Text>
+        )}
       </View>
     </>
   );
@@ -71,14 +94,19 @@ export const ProductRow = memo(function ProductRow({ product, branchId, remainin
           {summary}
         </View>
       )}
-      {branchId !== undefined && <AvailabilitySwitch product={product} branchId={branchId} isAvailable={isAvailable} />}
+      {branchId !== undefined && (
+        <>
+          <StockButton productName={name} onPress={() => onOpenStock(product.id)} />
+          <AvailabilitySwitch product={product} branchId={branchId} isAvailable={isAvailable} />
+        </>
+      )}
       <View style={styles.separator} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summary: {
     flex: 1,
     minHeight: ROW_HEIGHT,

@@ -1,11 +1,7 @@
 import type { Product } from '@/src/api/schema';
 import { getQatarDate } from '@/src/lib/qatar-time';
-import { getServerTime } from '@/src/lib/server-clock';
+import { convertToServerTime } from '@/src/lib/server-clock';
 import { useQatarDate } from '@/src/lib/use-qatar-date';
-
-function convertToServerTime(deviceTimeMs: number): number {
-  return deviceTimeMs + getServerTime() - Date.now();
-}
 
 /**
  * Returns a function that gives a product's remaining count at `branchId`, or null without a limit. `soldToday` belongs
