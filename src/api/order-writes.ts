@@ -11,7 +11,11 @@ import type { Order, OrderStatus } from './schema';
 /** After a write, the next action takes the same position on screen. It stays busy for longer than a double tap. */
 const REPEAT_TAP_GUARD_MS = 600;
 
-export type OrderChange = { status: OrderStatus; rejectReason?: string } | { pin: string } | { token: string };
+export const DELAY_MINUTES = [5, 10, 15] as const;
+export type DelayMinutes = (typeof DELAY_MINUTES)[number];
+
+export type OrderChange =
+  { status: OrderStatus; rejectReason?: string } | { delayMinutes: DelayMinutes } | { pin: string } | { token: string };
 
 interface OrderWrite {
   order: Order;
@@ -26,18 +30,27 @@ interface OrderWriteCallbacks {
   onError: (error: Error, retry: () => void) => void;
 }
 
-async function sendOrderWrite(api: ApiClient, { order, change, isRetry }: OrderWrite): Promise<Order> {
-  if (isRetry) {
-    const freshOrder = await fetchOrder(api, order.id);
-    if (freshOrder.status === ('status' in change ? change.status : 'picked_up')) return freshOrder;
-  }
-  const params = { path: { id: order.id } };
-  return 'status' in change
-    ? getBody(api.PATCH('/orders/{id}/status', { params, body: { ...change, updatedAt: order.updatedAt } }))
-    : getBody(api.POST('/orders/{id}/verify', { params, body: change }));
+function isWriteApplied({ order, change }: OrderWrite, freshOrder: Order): boolean {
+  if ('delayMinutes' in change) return freshOrder.estimatedReadyAt !== order.estimatedReadyAt;
+  return freshOrder.status === ('status' in change ? change.status : 'picked_up');
 }
 
-/** Changes the status of `order` or verifies its pickup. One write per order is in flight at a time, on any screen. */
+async function sendOrderWrite(api: ApiClient, write: OrderWrite): Promise<Order> {
+  const { order, change, isRetry } = write;
+  if (isRetry) {
+    const freshOrder = await fetchOrder(api, order.id);
+    if (isWriteApplied(write, freshOrder)) return freshOrder;
+  }
+  const params = { path: { id: order.id } };
+  const { updatedAt } = order;
+  if ('status' in change) return getBody(api.PATCH('/orders/{id}/status', { params, body: { ...change, updatedAt } }));
+  if ('delayMinutes' in change) {
+    return getBody(api.POST('/orders/{id}/delay', { params, body: { minutes: change.delayMinutes, updatedAt } }));
+  }
+  return getBody(api.POST('/orders/{id}/verify', { params, body: change }));
+}
+
+/** Changes the status of `order`, delays it or verifies its pickup. One write per order is in flight, on any screen. */
 export function useOrderWrite(order: Order, { onSuccess, onError }: OrderWriteCallbacks) {
   const api = useApi();
   const queryClient = useQueryClient();

@@ -18,6 +18,10 @@ export function canManageTeam(role: Role): boolean {
   return getAssignableRoles(role).length > 0;
 }
 
+export function canChangeIntake(role: Role): boolean {
+  return role !== 'staff';
+}
+
 /** Staff change availability only. */
 export function canEditMenu(role: Role): boolean {
   return role !== 'staff';

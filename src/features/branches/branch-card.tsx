@@ -10,6 +10,7 @@ import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
 import { formatDateTime } from '@/src/i18n/format-date';
 import { formatDuration } from '@/src/i18n/format-duration';
+import { formatBusyEnd, formatPauseEnd } from '@/src/i18n/format-intake';
 import { useLanguage } from '@/src/i18n/use-language';
 import { MINUTE_MS } from '@/src/lib/duration';
 import { localizeName } from '@/src/lib/language';
@@ -21,7 +22,11 @@ import { radii, sizes, spacing } from '@/src/theme/spacing';
 /** Most Arabic place names start with it, which would give their branches the same initial. */
 const ARABIC_ARTICLE = /^ال/;
 
-function describeOpenState(t: TFunction, { openState, nextOpeningAt, openStateChangesAt }: Branch, nowMs: number) {
+function describeOpenState(t: TFunction, branch: Branch, nowMs: number) {
+  const { openState, nextOpeningAt, openStateChangesAt, pausedUntil, busyUntil } = branch;
+  if (openState === 'paused' && pausedUntil) return formatPauseEnd(branch, nowMs);
+  // During a busy period, `openStateChangesAt` can be its end instead of the closing time.
+  if (openState === 'open' && busyUntil) return formatBusyEnd(busyUntil, nowMs);
   const changesAt = openState === 'closed' ? nextOpeningAt : openStateChangesAt;
   if (openState === 'paused' || !changesAt) return t(`branches.state.${openState}`);
   const time = formatDateTime(changesAt, nowMs);
@@ -33,7 +38,7 @@ function BranchCardContent({ branch, isLink }: { branch: Branch; isLink: boolean
   const { t } = useTranslation();
   const name = localizeName(branch, useLanguage());
   const nowMs = useServerTime(MINUTE_MS);
-  const prepDuration = formatDuration(branch.prepMinutes);
+  const prepDuration = formatDuration(branch.prepMinutes + branch.extraPrepMinutes);
   const isAreaShown = !['', branch.nameEn, branch.nameAr].includes(branch.area);
 
   return (
@@ -56,7 +61,7 @@ function BranchCardContent({ branch, isLink }: { branch: Branch; isLink: boolean
         {isLink && <Icon name="chevron-forward" size={19} color={colors.tertiary} isDirectional />}
       </View>
       <View style={styles.status}>
-        <BranchStatePill openState={branch.openState} />
+        <BranchStatePill openState={branch.openState} busyUntil={branch.busyUntil} />
         <Text variant="detail" color={colors.body} style={styles.stateDetail}>
           {describeOpenState(t, branch, nowMs)}
         </Text>

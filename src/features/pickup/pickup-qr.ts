@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-const pickupQrSchema = z.object({ orderId: z.string(), pickupToken: z.string().min(1) });
+// `orderId` becomes a URL segment, where a value such as `summary` would select another route.
+const pickupQrSchema = z.object({ orderId: z.guid(), pickupToken: z.string().min(1) });
 
 export type PickupQr = z.infer<typeof pickupQrSchema>;
 

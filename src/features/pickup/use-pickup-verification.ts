@@ -16,6 +16,11 @@ interface Mismatch {
 
 export type PickupVerification = ReturnType<typeof usePickupVerification>;
 
+/** The event for this phone's own verification can arrive before its response, while the write is still in flight. */
+export function canVerifyPickup({ status }: Order, isWriteInFlight: boolean): boolean {
+  return status === 'ready' || (status === 'picked_up' && isWriteInFlight);
+}
+
 function toEpochMs(instant: string | null | undefined): number {
   return instant ? Date.parse(instant) : 0;
 }

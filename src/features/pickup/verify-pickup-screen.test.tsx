@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
+import { randomUUID } from 'node:crypto';
 
 import type { Order } from '@/src/api/schema';
 import { MINUTE_MS } from '@/src/lib/duration';
@@ -8,10 +9,11 @@ import { buildErrorResponse } from '@/src/testing/fake-api';
 import { installFakeRestaurant } from '@/src/testing/fake-restaurant';
 import type { FakeDeviceOptions } from '@/src/testing/fake-services';
 import { advanceTime, changeAppState, renderApp, sendStreamEvent } from '@/src/testing/render-app';
+import { scanCode } from '@/src/testing/scan-code';
 import { fillField, pressButton } from '@/src/testing/user-actions';
 
 async function renderVerifyPickup(overrides: Partial<Order> = {}, deviceOptions: FakeDeviceOptions = {}) {
-  const order = buildOrder({ status: 'ready', ...overrides });
+  const order = buildOrder({ id: randomUUID(), status: 'ready', ...overrides });
   const api = installFakeRestaurant({ orders: [order] });
   const verifyRoute = `POST /orders/${order.id}/verify`;
   api.setRoute(verifyRoute, () => api.saveOrder(buildNextVersion(order, { status: 'picked_up' })));
@@ -23,12 +25,6 @@ async function renderVerifyPickup(overrides: Partial<Order> = {}, deviceOptions:
       api.setRoute(verifyRoute, () => buildErrorResponse(...refusal)),
     getSentBodies: () => api.getRequests(verifyRoute).map((request) => request.body),
   };
-}
-
-async function scanCode(payload: string, frameCount = 1): Promise<void> {
-  const camera = screen.getByTestId('camera');
-  for (let frame = 0; frame < frameCount; frame++) fireEvent(camera, 'scan', payload);
-  await advanceTime();
 }
 
 describe('PIN', () => {
@@ -119,7 +115,7 @@ describe('QR code', () => {
   });
 
   test.each([
-    ["another order's code", JSON.stringify({ orderId: 'other', pickupToken: 'token' })],
+    ["another order's code", JSON.stringify({ orderId: randomUUID(), pickupToken: 'token' })],
     ['an unrelated code', 'https://example.com'],
     ['JSON of another shape', 'null'],
   ])('%s is a mismatch without a request', async (_description, payload) => {

@@ -12,7 +12,7 @@ import { isolateLtr, isolateText } from '@/src/lib/bidi';
 import { PickupForm } from './pickup-form';
 import { PickupSuccess } from './pickup-success';
 import { PickupUnavailable } from './pickup-unavailable';
-import { usePickupVerification } from './use-pickup-verification';
+import { canVerifyPickup, usePickupVerification } from './use-pickup-verification';
 
 function VerifyPickup({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -31,8 +31,7 @@ function VerifyPickup({ order }: { order: Order }) {
     );
   }
 
-  // The event for this phone's own verification can arrive before its response.
-  const canVerify = order.status === 'ready' || (order.status === 'picked_up' && verification.isBusy);
+  const canVerify = canVerifyPickup(order, verification.isBusy);
   return (
     <Screen {...header}>
       {canVerify ? <PickupForm order={order} verification={verification} /> : <PickupUnavailable order={order} />}

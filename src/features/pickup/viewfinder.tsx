@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RoundButton } from '@/src/components/round-button';
 import { useServices } from '@/src/services/services-context';
@@ -13,18 +13,25 @@ const FRAME_SIZE = 176;
 const CORNER_ROTATIONS = ['0deg', '90deg', '180deg', '270deg'];
 
 interface ViewfinderProps {
-  isBusy: boolean;
+  isBusy?: boolean;
+  /** A code that was just handled. It counts as already in view when the camera starts. */
+  previousPayload?: string;
   /** Called once each time a code is presented, however many camera frames contain it. */
   onScan: (payload: string) => void;
   onError: () => void;
-  onClose: () => void;
+  onClose?: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Viewfinder({ isBusy, onScan, onError, onClose }: ViewfinderProps) {
+export function Viewfinder({ isBusy, previousPayload, onScan, onError, onClose, style }: ViewfinderProps) {
   const { t } = useTranslation();
   const CameraView = useServices().qrScanner.View;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastSeenTimes = useRef(new Map<string, number>());
+
+  useEffect(() => {
+    if (previousPayload) lastSeenTimes.current.set(previousPayload, Date.now());
+  }, [previousPayload]);
 
   function handleScan(payload: string): void {
     const isRepeat = Date.now() - (lastSeenTimes.current.get(payload) ?? 0) < RESCAN_DELAY_MS;
@@ -34,7 +41,7 @@ export function Viewfinder({ isBusy, onScan, onError, onClose }: ViewfinderProps
   }
 
   return (
-    <View style={styles.viewfinder}>
+    <View style={[styles.viewfinder, style]}>
       <CameraView isTorchOn={isTorchOn} onScan={handleScan} onError={onError} style={StyleSheet.absoluteFill} />
       <View style={styles.frame}>
         {CORNER_ROTATIONS.map((rotate) => (
@@ -51,7 +58,7 @@ export function Viewfinder({ isBusy, onScan, onError, onClose }: ViewfinderProps
           label={t(isTorchOn ? 'pickup.torchOff' : 'pickup.torchOn')}
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
-        <RoundButton icon="close" label={t('pickup.closeScanner')} onPress={onClose} />
+        {onClose && <RoundButton icon="close" label={t('pickup.closeScanner')} onPress={onClose} />}
       </View>
     </View>
   );

@@ -1,1 +1,8 @@
-export const delay = {};
+export const delay = {
+  action: 'سيتأخر الطلب',
+  currentTime: 'الموعد المتوقع',
+  newTime: 'الموعد الجديد',
+  consequence: 'يصل الموعد الجديد إلى المنصة. يبقى وقت الاستلام الذي حجزه العميل {{time}}.',
+  confirm: 'إضافة {{duration}}',
+  saved: 'الموعد الجديد للطلب {{code}}: {{time}}',
+};

@@ -1,1 +1,26 @@
-export const intake = {};
+export const intake = {
+  title: 'Pause or slow down orders',
+  control: 'Pause or slow down orders, now {{state}}',
+  busyState: 'Busy',
+  offline: 'This can be changed again when the connection is back.',
+  pause: {
+    title: 'Pause new orders',
+    description: 'Open orders can still be completed',
+    option: 'Pause for {{duration}}',
+    indefinite: 'Until I resume',
+    activeUntil: 'Paused until {{time}}',
+    activeIndefinitely: 'Paused until resumed',
+    noteUntil: 'Paused until {{time}}. New orders then start by themselves.',
+    end: 'Resume orders',
+    ended: 'The pause has ended',
+  },
+  busy: {
+    title: 'Busy kitchen',
+    description: 'Adds preparation time to new orders for one hour',
+    option: 'Add {{duration}} of preparation time',
+    activeUntil: 'Busy until {{time}}',
+    effect: 'New orders take {{total}} instead of {{usual}}.',
+    end: 'Back to normal',
+    ended: 'Preparation time is back to normal',
+  },
+};

@@ -29,4 +29,32 @@ export const pickup = {
   alreadyPickedUp: { title: 'Already picked up', detail: 'This order was handed over at {{time}}.' },
   closed: { title: 'This order is closed', detail: 'Its status is “{{status}}”, so it cannot be handed over.' },
   viewOrder: 'View order',
+  scanFirst: {
+    title: 'Scan to hand over',
+    confirm: 'Confirm pickup',
+    scanAnother: 'Scan another code',
+    enterPin: 'Enter a PIN instead',
+    chooseOrder: 'Whose order is it?',
+    noReadyOrders: 'No order is ready for pickup',
+    allowCamera: 'Allow the camera',
+    cameraNeeded: 'Scanning needs the camera',
+    cameraDeniedDetail: 'Allow the camera in settings to scan QR codes. A PIN works without it.',
+    cameraFailed: {
+      title: 'The camera could not start',
+      detail: 'Another app may be using it. A PIN works without it.',
+    },
+    offline: 'Scanning needs a connection',
+    unrelated: { title: 'This is not a pickup code', detail: 'Ask the customer for the QR code of their order.' },
+    mismatchDetail: 'Do not hand the order over yet. Ask the customer to open it again, or to read out their PIN.',
+    otherRestaurant: {
+      title: 'This order is not for this restaurant',
+      detail: 'Ask the customer to check where they ordered.',
+    },
+    otherBranch: {
+      title: 'This order is at another branch',
+      namedDetail: 'Send the customer to {{branch}} to pick it up.',
+      detail: 'Ask the customer to check the branch on their order.',
+      select: 'Switch to {{branch}}',
+    },
+  },
 };
