@@ -9,8 +9,8 @@ import { queryKeys } from './query-keys';
 import type { Order, OrderPage } from './schema';
 
 const MAX_PAGE_SIZE = 200;
-/** A shift opens hundreds of orders, so their own queries leave memory soon and stay out of the offline cache. */
-const SINGLE_ORDER_OPTIONS = { gcTime: 5 * MINUTE_MS, staleTime: 0, meta: { isTransient: true } };
+/** A shift opens hundreds of orders and searches, so their queries leave memory soon and stay out of the offline cache. */
+const TRANSIENT_OPTIONS = { gcTime: 5 * MINUTE_MS, staleTime: 0, meta: { isTransient: true } };
 
 async function fetchAllOpenOrders(api: ApiClient): Promise<Order[]> {
   const orders: Order[] = [];
@@ -38,22 +38,29 @@ export function useOpenOrders() {
   });
 }
 
-export function useDoneOrders(branchId: string) {
+/** One branch, or without `branchId` all of the user's branches in the workspace. */
+export interface OrderScope {
+  workspaceId: string;
+  branchId?: string;
+}
+
+export function useDoneOrders(filters: OrderScope & { search?: string; date?: string }) {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: queryKeys.doneOrders(branchId),
+    ...((filters.search ?? filters.date) && TRANSIENT_OPTIONS),
+    queryKey: queryKeys.doneOrders(filters),
     queryFn: ({ pageParam: cursor }) =>
-      getBody(api.GET('/orders', { params: { query: { state: 'done', branchId, cursor } } })),
+      getBody(api.GET('/orders', { params: { query: { state: 'done', ...filters, cursor } } })),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next,
   });
 }
 
-export function useOrderSummary(branchId: string) {
+export function useOrderSummary(scope: OrderScope) {
   const api = useApi();
   return useQuery({
-    queryKey: queryKeys.orderSummary(branchId),
-    queryFn: () => getBody(api.GET('/orders/summary', { params: { query: { branchId } } })),
+    queryKey: queryKeys.orderSummary(scope),
+    queryFn: () => getBody(api.GET('/orders/summary', { params: { query: scope } })),
   });
 }
 
@@ -63,7 +70,7 @@ export function fetchOrder(api: ApiClient, id: string): Promise<Order> {
 
 function getOrderOptions(api: ApiClient, queryClient: QueryClient, id: string) {
   return queryOptions({
-    ...SINGLE_ORDER_OPTIONS,
+    ...TRANSIENT_OPTIONS,
     queryKey: queryKeys.order(id),
     queryFn: async () => {
       const fetched = await fetchOrder(api, id);
@@ -80,7 +87,7 @@ export function useOrder(id: string) {
 export function useOrderHistory(id: string) {
   const api = useApi();
   return useQuery({
-    ...SINGLE_ORDER_OPTIONS,
+    ...TRANSIENT_OPTIONS,
     queryKey: queryKeys.orderHistory(id),
     queryFn: () => getBody(api.GET('/orders/{id}/history', { params: { path: { id } } })),
   });

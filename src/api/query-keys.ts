@@ -14,9 +14,9 @@ export const queryKeys = {
   orders: ['orders'],
   openOrders: ['orders', 'open'],
   doneOrderLists: ['orders', 'done'],
-  doneOrders: (branchId: string) => ['orders', 'done', branchId],
+  doneOrders: (filters: object) => ['orders', 'done', filters],
   orderSummaries: ['orders', 'summary'],
-  orderSummary: (branchId: string) => ['orders', 'summary', branchId],
+  orderSummary: (scope: object) => ['orders', 'summary', scope],
   order: (orderId: string) => ['orders', 'detail', orderId],
   orderHistory: (orderId: string) => ['orders', 'history', orderId],
 } as const;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Branch } from '@/src/api/schema';
@@ -12,7 +13,9 @@ import { Sheet } from './sheet';
 interface BranchPickerSheetProps {
   isVisible: boolean;
   branches: Branch[];
-  selectedId: string;
+  selectedId: string | undefined;
+  /** A choice that is listed before the branches. */
+  leadingRow?: ReactNode;
   getDetail?: (branch: Branch) => string | undefined;
   onSelect: (branchId: string) => void;
   onClose: () => void;
@@ -21,6 +24,7 @@ interface BranchPickerSheetProps {
 export function BranchPickerSheet({
   branches,
   selectedId,
+  leadingRow,
   getDetail,
   onSelect,
   ...sheetProps
@@ -31,12 +35,13 @@ export function BranchPickerSheet({
   return (
     <Sheet {...sheetProps} title={t('common.chooseBranch')}>
       <RowGroup>
+        {leadingRow}
         {branches.map((branch) => (
           <ChoiceRow
             key={branch.id}
             title={localizeName(branch, language)}
             detail={getDetail?.(branch)}
-            trailing={<BranchStatePill openState={branch.openState} />}
+            trailing={<BranchStatePill openState={branch.openState} busyUntil={branch.busyUntil} />}
             isSelected={branch.id === selectedId}
             onPress={() => {
               onSelect(branch.id);

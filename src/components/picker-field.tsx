@@ -1,19 +1,13 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '@/src/i18n/use-language';
 import type { PickerOptions } from '@/src/services/date-time-picker';
-import { useServices } from '@/src/services/services-context';
 import { colors, tones } from '@/src/theme/colors';
 import { interactionStyles } from '@/src/theme/motion';
 import { radii, sizes, spacing } from '@/src/theme/spacing';
 
-import { Button } from './button';
 import { Icon } from './icon';
-import { Sheet } from './sheet';
-import { showErrorToast } from './show-error-toast';
 import { Text } from './text';
+import { useDateTimePicker } from './use-date-time-picker';
 
 export interface PickerFieldProps {
   label: string;
@@ -33,29 +27,7 @@ interface PickerFieldContent {
 /** The labelled button inside `TimeField` and `DateField`. It fills its share of a row. */
 export function PickerField(props: PickerFieldProps & PickerFieldContent) {
   const { label, labelDetail, isInvalid, onChange, options, text, isPlaceholder } = props;
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const picker = useServices().dateTimePicker;
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [draft, setDraft] = useState(options.value);
-
-  function openPicker(): void {
-    Keyboard.dismiss();
-    if (picker.presentation === 'inline') {
-      setDraft(options.value);
-      setIsSheetVisible(true);
-      return;
-    }
-    picker.open(options).then(
-      (value) => value !== null && onChange(value),
-      (error: unknown) => showErrorToast(error, openPicker),
-    );
-  }
-
-  function confirmDraft(): void {
-    setIsSheetVisible(false);
-    onChange(draft);
-  }
+  const { openPicker, pickerSheet } = useDateTimePicker(label, options, onChange);
 
   return (
     <View style={styles.field}>
@@ -78,16 +50,7 @@ export function PickerField(props: PickerFieldProps & PickerFieldContent) {
           {text}
         </Text>
       </Pressable>
-      {picker.presentation === 'inline' && (
-        <Sheet
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
-          title={label}
-          footer={<Button label={t('common.ok')} onPress={confirmDraft} />}
-        >
-          <picker.View {...options} value={draft} language={language} onChange={setDraft} />
-        </Sheet>
-      )}
+      {pickerSheet}
     </View>
   );
 }

@@ -11,9 +11,10 @@ interface SearchFieldProps {
   onChangeText(text: string): void;
   /** Also the accessible name. */
   placeholder: string;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps) {
+export function SearchField({ value, onChangeText, placeholder, autoFocus }: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <InputBox
@@ -23,6 +24,7 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
       value={value}
       onChangeText={onChangeText}
       placeholder={placeholder}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

@@ -28,6 +28,13 @@ export function installFakeRestaurant(overrides: Partial<RestaurantData> = {}) {
   api.setRoute('GET /invites', () => []);
   api.setRoute('POST /device-tokens', ({ body }) => ({ id: 'device-token-1', ...(body as object) }));
   for (const { id } of data.workspaces) {
+    api.setRoute(`GET /workspaces/${id}/setup`, () => ({
+      hasLogo: false,
+      hasBranch: true,
+      hasHours: true,
+      hasProduct: false,
+      hasTeam: false,
+    }));
     api.setRoute(`GET /workspaces/${id}/branches`, () => data.branches.filter(({ workspaceId }) => workspaceId === id));
   }
   api.setRoute('GET /orders', ({ query }) => ({

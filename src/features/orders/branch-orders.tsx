@@ -1,90 +1,102 @@
-import { useState } from 'react';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOpenOrders, useOrderSummary } from '@/src/api/orders';
-import type { Branch } from '@/src/api/schema';
+import type { Branch, Order } from '@/src/api/schema';
+import { useWorkspace } from '@/src/api/workspaces';
 import { OfflineBar } from '@/src/components/offline-bar';
-import { SegmentedControl } from '@/src/components/segmented-control';
-import { ORDER_SEGMENTS, type OrderSegment } from '@/src/lib/order-status';
+import { RoundButton } from '@/src/components/round-button';
+import { SearchField } from '@/src/components/search-field';
+import type { OrderSegment } from '@/src/lib/order-status';
+import { NAME_MAX_LENGTH } from '@/src/lib/text-rules';
+import { useWindowLayout } from '@/src/lib/use-window-layout';
 import { selectBranch } from '@/src/stores/selection-store';
-import { sizes, spacing } from '@/src/theme/spacing';
+import { spacing } from '@/src/theme/spacing';
 
-import { BranchStateNote } from './branch-state-note';
-import { groupOpenOrders } from './group-open-orders';
+import { OrderBoard } from './board/order-board';
+import { OrderPanel } from './board/order-panel';
+import { HeaderSummary } from './header/header-summary';
 import { OrdersHeader } from './header/orders-header';
 import { useHeaderCollapse } from './header/use-header-collapse';
-import { DoneOrderList } from './list/done-order-list';
-import { OpenOrderList } from './list/open-order-list';
-import { OtherBranchLink } from './other-branch-link';
-import { SetupChecklist } from './setup-checklist';
+import { OrderBanners } from './order-banners';
+import { OrderListContext } from './order-list-context';
+import { OrderSegments } from './order-segments';
 import { useRejectSheet } from './use-reject-sheet';
-import { WorkspaceBanner } from './workspace-banner';
 
-export function BranchOrders({ branch }: { branch: Branch }) {
+/** The orders of `branch`, or of all the user's branches when it is undefined. */
+export function BranchOrders({ branch }: { branch: Branch | undefined }) {
   const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
+  const scope = { workspaceId: useWorkspace().id, branchId: branch?.id };
   const [segment, setSegment] = useState<OrderSegment>('new');
-  const ordersById = useOpenOrders().data;
-  const summary = useOrderSummary(branch.id).data;
+  // Null while the search field is closed.
+  const [search, setSearch] = useState<string | null>(null);
+  const [panelOrderId, setPanelOrderId] = useState<string | null>(null);
   const { rejectSheet, openRejectSheet } = useRejectSheet();
-  const listKey = `${branch.id}/${segment}`;
-  const { isCollapsed, handleScroll } = useHeaderCollapse(listKey);
-  const groups = groupOpenOrders(Object.values(ordersById ?? {}).filter((order) => order.branchId === branch.id));
+  const { isCollapsed, handleScroll } = useHeaderCollapse(`${branch?.id}/${segment}`);
+  const isBranchNameShown = !branch;
+  const OrderView = isWide ? OrderBoard : OrderSegments;
 
-  const segments = ORDER_SEGMENTS.map((value) => ({
-    value,
-    label: t(`orders.segments.${value}`),
-    count: value === 'done' ? summary?.doneTodayCount : ordersById && groups[value].length,
-    isAlert: value === 'new' && groups.new.length > 0,
-  }));
+  const listOptions = useMemo(() => {
+    const openOrder = ({ id }: Order) => (isWide ? setPanelOrderId(id) : router.navigate(`/orders/${id}`));
+    return { isBranchNameShown, openOrder, openRejectSheet };
+  }, [isBranchNameShown, isWide, openRejectSheet]);
 
   function showNewOrders(branchId: string): void {
     selectBranch(branchId);
     setSegment('new');
+    setSearch(null);
   }
 
-  const listProps = {
-    onScroll: handleScroll,
-    banners: (
-      <>
-        <WorkspaceBanner />
-        <BranchStateNote branch={branch} />
-        <OtherBranchLink selectedBranchId={branch.id} onPress={showNewOrders} />
-        <SetupChecklist />
-      </>
-    ),
-  };
-
   return (
-    <>
-      <OrdersHeader branch={branch} todayCount={summary?.todayCount} isCollapsed={isCollapsed} />
-      <View style={styles.segments}>
-        <SegmentedControl<OrderSegment> segments={segments} value={segment} onChange={setSegment} />
+    <OrderListContext value={listOptions}>
+      <View style={styles.split}>
+        <View style={styles.main}>
+          <OrdersHeader
+            branch={branch}
+            isCollapsed={isCollapsed}
+            summary={<HeaderSummary branch={branch} scope={scope} />}
+          >
+            <RoundButton
+              variant="onBrand"
+              icon={search === null ? 'search' : 'close'}
+              label={t(search === null ? 'orders.find.open' : 'orders.find.close')}
+              onPress={() => setSearch(search === null ? '' : null)}
+            />
+            <RoundButton icon="qr-code-outline" label={t('orders.scan')} onPress={() => router.navigate('/scan')} />
+          </OrdersHeader>
+          {search !== null && (
+            <View style={styles.search}>
+              <SearchField
+                autoFocus
+                value={search}
+                onChangeText={(text) => setSearch(text.slice(0, NAME_MAX_LENGTH))}
+                placeholder={t('orders.find.placeholder')}
+              />
+            </View>
+          )}
+          <OrderView
+            scope={scope}
+            segment={segment}
+            onSegmentChange={setSegment}
+            search={search?.trim() ?? ''}
+            onScroll={handleScroll}
+            banners={<OrderBanners branch={branch} onShowBranch={showNewOrders} />}
+          />
+          <OfflineBar />
+        </View>
+        {isWide && panelOrderId && (
+          <OrderPanel key={panelOrderId} orderId={panelOrderId} onClose={() => setPanelOrderId(null)} />
+        )}
       </View>
-      {segment === 'done' ? (
-        <DoneOrderList key={listKey} {...listProps} branchId={branch.id} />
-      ) : (
-        <OpenOrderList
-          key={listKey}
-          {...listProps}
-          segment={segment}
-          orders={groups[segment]}
-          onReject={openRejectSheet}
-        />
-      )}
-      <OfflineBar />
       {rejectSheet}
-    </>
+    </OrderListContext>
   );
 }
 
 const styles = StyleSheet.create({
-  segments: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    paddingTop: 10,
-    paddingBottom: 6,
-    paddingHorizontal: spacing.lg,
-  },
+  split: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+  search: { paddingTop: 10, paddingHorizontal: spacing.lg },
 });

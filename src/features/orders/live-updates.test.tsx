@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { REQUEST_TIMEOUT_MS } from '@/src/api/client';
 import { MAX_BACKOFF_MS } from '@/src/api/order-stream';
 import { DISCONNECTED_POLL_INTERVAL_MS } from '@/src/api/use-live-updates';
-import { buildNextVersion, buildOrder, buildWorkspace } from '@/src/testing/factories';
+import { buildNextVersion, buildOrder, buildWorkspace, getInstantInMinutes } from '@/src/testing/factories';
 import { buildErrorResponse, neverRespond } from '@/src/testing/fake-api';
 import { getOpenStreams } from '@/src/testing/fake-event-source';
 import { installFakeRestaurant } from '@/src/testing/fake-restaurant';
@@ -33,9 +33,9 @@ test('an event older than the shown order is ignored', async () => {
   expect(screen.getByText('No orders yet')).toBeOnTheScreen();
 });
 
-test('one event re-renders one ticket', async () => {
-  const changedOrder = buildOrder();
-  installFakeRestaurant({ orders: [buildOrder(), changedOrder, buildOrder()] });
+test('with 200 open orders, one event re-renders one ticket', async () => {
+  const changedOrder = buildOrder({ pickupAt: getInstantInMinutes(1) });
+  installFakeRestaurant({ orders: [changedOrder, ...Array.from({ length: 199 }, () => buildOrder())] });
   await renderApp();
   // Each render of a ticket computes its urgency once.
   const getOrderUrgency = jest.spyOn(orderUrgency, 'getOrderUrgency');

@@ -1,7 +1,7 @@
 import type { Order } from '@/src/api/schema';
 import { formatDuration } from '@/src/i18n/format-duration';
 import { i18n } from '@/src/i18n/i18n';
-import { isolateLtr } from '@/src/lib/bidi';
+import { isolateLtr, isolateText } from '@/src/lib/bidi';
 import { getMinutesSince, SECOND_MS } from '@/src/lib/duration';
 import { formatMoney } from '@/src/lib/money';
 import { countOrderItems } from '@/src/lib/order-status';
@@ -15,6 +15,10 @@ export function formatOrderAge(order: Order, nowMs: number): string {
 
 export function formatItemCount(order: Order): string {
   return i18n.t('orders.itemCount', { count: countOrderItems(order) });
+}
+
+export function formatCustomerAndItemCount(order: Order): string {
+  return `${isolateText(order.customerFirstName)} · ${formatItemCount(order)}`;
 }
 
 export function formatItemCountAndTotal(order: Order): string {

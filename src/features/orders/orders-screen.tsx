@@ -8,6 +8,7 @@ import { EmptyState } from '@/src/components/empty-state';
 import { OfflineBar } from '@/src/components/offline-bar';
 import { QueryFallback } from '@/src/components/query-fallback';
 import { useRefreshControl } from '@/src/components/use-refresh-control';
+import { useSelectionStore } from '@/src/stores/selection-store';
 import { sizes, spacing } from '@/src/theme/spacing';
 
 import { BranchOrders } from './branch-orders';
@@ -47,7 +48,14 @@ function OrdersWithoutBranch() {
 
 export function OrdersScreen() {
   const branch = useSelectedBranch();
-  return <View style={styles.screen}>{branch ? <BranchOrders branch={branch} /> : <OrdersWithoutBranch />}</View>;
+  const hasSeveralBranches = (useBranches().data?.length ?? 0) > 1;
+  const isAllBranches = useSelectionStore((selection) => selection.isAllBranches) && hasSeveralBranches;
+
+  return (
+    <View style={styles.screen}>
+      {branch ? <BranchOrders branch={isAllBranches ? undefined : branch} /> : <OrdersWithoutBranch />}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -11,6 +11,7 @@ import { useIsOnline } from '@/src/lib/use-is-online';
 import { spacing } from '@/src/theme/spacing';
 
 import { AdvanceButton } from '../advance-button';
+import { RunningLateAction } from '../delay/running-late-action';
 import { RejectButton } from '../reject-button';
 import { NoShowAction } from './no-show-action';
 
@@ -32,6 +33,7 @@ export function OrderActions({ order, onReject }: { order: Order; onReject: () =
           <AdvanceButton order={order} style={styles.advance} />
         </View>
       )}
+      <RunningLateAction order={order} />
       {order.status === 'ready' && (
         <>
           <Button

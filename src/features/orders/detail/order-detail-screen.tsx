@@ -8,16 +8,14 @@ import { ListSkeleton } from '@/src/components/list-skeleton';
 import { QueryFallback } from '@/src/components/query-fallback';
 import { Screen } from '@/src/components/screen';
 import { useRefreshControl } from '@/src/components/use-refresh-control';
-import { isolateLtr, isolateText } from '@/src/lib/bidi';
+import { isolateLtr } from '@/src/lib/bidi';
 import { ApiError } from '@/src/lib/request-errors';
 
-import { formatItemCount } from '../order-text';
+import { formatCustomerAndItemCount } from '../order-text';
+import { PrintTicketButton } from '../ticket/print-ticket-button';
 import { useRejectSheet } from '../use-reject-sheet';
 import { OrderActions } from './order-actions';
-import { OrderFacts } from './order-facts';
-import { OrderItems } from './order-items';
-import { OrderOutcomeBanner } from './order-outcome-banner';
-import { OrderTimeline } from './order-timeline';
+import { OrderDetailContent } from './order-detail-content';
 
 export function OrderDetailScreen() {
   const { t } = useTranslation();
@@ -39,15 +37,13 @@ export function OrderDetailScreen() {
   return (
     <Screen
       title={isolateLtr(order.code)}
-      subtitle={`${isolateText(order.customerFirstName)} · ${formatItemCount(order)}`}
+      subtitle={formatCustomerAndItemCount(order)}
+      action={<PrintTicketButton order={order} />}
       hasBackButton
       refreshControl={refreshControl}
       footer={<OrderActions order={order} onReject={() => openRejectSheet(order)} />}
     >
-      <OrderOutcomeBanner order={order} />
-      <OrderFacts order={order} />
-      <OrderItems items={order.items} />
-      <OrderTimeline orderId={order.id} />
+      <OrderDetailContent order={order} />
       {rejectSheet}
     </Screen>
   );

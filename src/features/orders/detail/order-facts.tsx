@@ -11,6 +11,7 @@ import { useServerTime } from '@/src/lib/use-server-time';
 import { colors } from '@/src/theme/colors';
 import { radii, spacing } from '@/src/theme/spacing';
 
+import { DelayPill } from '../delay-pill';
 import { OrderStatusPill } from '../order-status-pill';
 import { AGE_REFRESH_INTERVAL_MS, formatOrderAge } from '../order-text';
 import { PaymentPill } from '../payment-pill';
@@ -36,6 +37,7 @@ export function OrderFacts({ order }: { order: Order }) {
       <View style={styles.pills}>
         <OrderStatusPill status={order.status} />
         <PaymentPill order={order} />
+        <DelayPill order={order} />
       </View>
       <View style={styles.tiles}>
         <Fact

@@ -9,6 +9,7 @@ import { SkeletonGroup } from '@/src/components/skeleton-group';
 import { Text } from '@/src/components/text';
 import { TextLink } from '@/src/components/text-link';
 import { formatDateTime } from '@/src/i18n/format-date';
+import { formatDuration } from '@/src/i18n/format-duration';
 import { getErrorMessage } from '@/src/i18n/get-error-message';
 import { isolateText } from '@/src/lib/bidi';
 import { getServerTime } from '@/src/lib/server-clock';
@@ -19,7 +20,8 @@ import { ORDER_STATUS_TONES } from '../order-status-pill';
 
 function TimelineEntry({ entry, isLast }: { entry: OrderHistoryEntry; isLast: boolean }) {
   const { t } = useTranslation();
-  const { status, actorName, createdAt } = entry;
+  const { status, delayMinutes, actorName, createdAt } = entry;
+  const statusTitle = status === 'new' ? t('orders.detail.timelinePlaced') : t(`orders.status.${status}`);
 
   return (
     <View accessible style={styles.entry}>
@@ -29,7 +31,7 @@ function TimelineEntry({ entry, isLast }: { entry: OrderHistoryEntry; isLast: bo
       </View>
       <View style={[styles.texts, !isLast && styles.spaced]}>
         <Text variant="rowTitle">
-          {status === 'new' ? t('orders.detail.timelinePlaced') : t(`orders.status.${status}`)}
+          {delayMinutes ? t('orders.detail.timelineDelayed', { duration: formatDuration(delayMinutes) }) : statusTitle}
         </Text>
         <Text variant="detail">
           {actorName ? t('orders.detail.byActor', { name: isolateText(actorName) }) : t('orders.detail.byCustomer')}

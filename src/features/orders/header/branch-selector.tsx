@@ -6,11 +6,12 @@ import { useBranches } from '@/src/api/branches';
 import type { Branch } from '@/src/api/schema';
 import { useWorkspace } from '@/src/api/workspaces';
 import { BranchPickerSheet } from '@/src/components/branch-picker-sheet';
+import { ChoiceRow } from '@/src/components/choice-row';
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
 import { useLanguage } from '@/src/i18n/use-language';
 import { localizeName } from '@/src/lib/language';
-import { selectBranch } from '@/src/stores/selection-store';
+import { selectAllBranches, selectBranch } from '@/src/stores/selection-store';
 import { colors } from '@/src/theme/colors';
 import { interactionStyles } from '@/src/theme/motion';
 import { sizes, spacing } from '@/src/theme/spacing';
@@ -29,34 +30,40 @@ export function BranchSelector({ branch }: { branch: Branch | undefined }) {
   const newOrders = useNewOrders();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const hasChoice = branches.length > 1;
+  const branchName = branch ? localizeName(branch, language) : t('orders.allBranches');
 
   function describeNewOrders({ id }: Branch): string | undefined {
     const count = newOrders.filter((order) => order.branchId === id).length;
     return count > 0 ? t('orders.newCount', { count }) : undefined;
   }
 
+  function showAllBranches(): void {
+    selectAllBranches();
+    setIsPickerVisible(false);
+  }
+
   const names = (
     <>
-      <Text variant="sectionTitle" role="heading" {...LINE_PROPS}>
+      <Text variant="itemTitle" role="heading" {...LINE_PROPS}>
         {localizeName(workspace, language)}
       </Text>
-      {branch && (
+      {branches.length > 0 && (
         <View style={styles.branch}>
           <Text variant="rowTitle" {...LINE_PROPS} style={styles.branchName}>
-            {localizeName(branch, language)}
+            {branchName}
           </Text>
           {hasChoice && <Icon name="chevron-down" size={16} color={colors.onBrand} />}
         </View>
       )}
     </>
   );
-  if (!branch || !hasChoice) return <View style={styles.names}>{names}</View>;
+  if (!hasChoice) return <View style={styles.names}>{names}</View>;
 
   return (
     <>
       <Pressable
         role="button"
-        aria-label={t('orders.changeBranch', { branch: localizeName(branch, language) })}
+        aria-label={t('orders.changeBranch', { branch: branchName })}
         onPress={() => setIsPickerVisible(true)}
         style={({ pressed }) => [styles.names, pressed && interactionStyles.pressed]}
       >
@@ -65,7 +72,8 @@ export function BranchSelector({ branch }: { branch: Branch | undefined }) {
       <BranchPickerSheet
         isVisible={isPickerVisible}
         branches={branches}
-        selectedId={branch.id}
+        selectedId={branch?.id}
+        leadingRow={<ChoiceRow title={t('orders.allBranches')} isSelected={!branch} onPress={showAllBranches} />}
         getDetail={describeNewOrders}
         onSelect={selectBranch}
         onClose={() => setIsPickerVisible(false)}

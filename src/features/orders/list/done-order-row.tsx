@@ -11,6 +11,7 @@ import { spacing } from '@/src/theme/spacing';
 
 import { OrderStatusPill } from '../order-status-pill';
 import { AGE_REFRESH_INTERVAL_MS, formatItemCount, formatOrderAge } from '../order-text';
+import { OrderBranchName } from './order-branch-name';
 import { OrderLink } from './order-link';
 import { OrderRowTitle } from './order-row-title';
 
@@ -21,6 +22,7 @@ export const DoneOrderRow = memo(function DoneOrderRow({ order }: { order: Order
     <OrderLink order={order} style={styles.row}>
       <View style={styles.summary}>
         <OrderRowTitle order={order} />
+        <OrderBranchName order={order} />
         <Text variant="caption">
           {formatItemCount(order)} · {formatDateTime(order.createdAt, nowMs)}
         </Text>

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Order } from '@/src/api/schema';
 import { interactionStyles } from '@/src/theme/motion';
+
+import { useOrderListOptions } from '../order-list-context';
 
 interface OrderLinkProps extends PropsWithChildren {
   order: Order;
@@ -12,12 +13,9 @@ interface OrderLinkProps extends PropsWithChildren {
 
 /** Opens the order's detail. Its accessible name is its content, so a screen reader reads the whole summary. */
 export function OrderLink({ order, style, children }: OrderLinkProps) {
+  const { openOrder } = useOrderListOptions();
   return (
-    <Pressable
-      role="link"
-      onPress={() => router.navigate(`/orders/${order.id}`)}
-      style={({ pressed }) => [style, pressed && styles.pressed]}
-    >
+    <Pressable role="link" onPress={() => openOrder(order)} style={({ pressed }) => [style, pressed && styles.pressed]}>
       {children}
     </Pressable>
   );

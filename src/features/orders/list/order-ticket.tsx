@@ -13,6 +13,8 @@ import { shadows } from '@/src/theme/shadows';
 import { radii, sizes, spacing } from '@/src/theme/spacing';
 
 import { AdvanceButton } from '../advance-button';
+import { useOrderListOptions } from '../order-list-context';
+import { DelayPill } from '../delay-pill';
 import { OrderStatusPill } from '../order-status-pill';
 import { AGE_REFRESH_INTERVAL_MS, formatOrderAge } from '../order-text';
 import { getOrderUrgency } from '../order-urgency';
@@ -23,13 +25,9 @@ import { TicketHeader } from './ticket-header';
 
 const MAX_VISIBLE_ITEMS = 3;
 
-interface OrderTicketProps {
-  order: Order;
-  onReject: (order: Order) => void;
-}
-
-export const OrderTicket = memo(function OrderTicket({ order, onReject }: OrderTicketProps) {
+export const OrderTicket = memo(function OrderTicket({ order }: { order: Order }) {
   const { t } = useTranslation();
+  const { openRejectSheet } = useOrderListOptions();
   const nowMs = useServerTime(AGE_REFRESH_INTERVAL_MS);
   const urgency = getOrderUrgency(order, nowMs);
   const isNew = order.status === 'new';
@@ -46,6 +44,7 @@ export const OrderTicket = memo(function OrderTicket({ order, onReject }: OrderT
             {!isNew && <Text variant="detail"> · {formatOrderAge(order, nowMs)}</Text>}
           </Text>
           {isNew ? <PaymentPill order={order} /> : <OrderStatusPill status={order.status} />}
+          <DelayPill order={order} />
         </View>
         <View style={styles.items}>
           {order.items.slice(0, MAX_VISIBLE_ITEMS).map((item, index) => (
@@ -55,7 +54,9 @@ export const OrderTicket = memo(function OrderTicket({ order, onReject }: OrderT
         </View>
       </OrderLink>
       <View style={styles.actions}>
-        {isNew && <RejectButton order={order} size="small" onPress={() => onReject(order)} style={styles.reject} />}
+        {isNew && (
+          <RejectButton order={order} size="small" onPress={() => openRejectSheet(order)} style={styles.reject} />
+        )}
         <AdvanceButton order={order} variant="success" style={styles.advance} />
       </View>
     </View>

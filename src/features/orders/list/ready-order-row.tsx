@@ -14,6 +14,7 @@ import { spacing } from '@/src/theme/spacing';
 
 import { AGE_REFRESH_INTERVAL_MS, formatItemCountAndTotal, formatOrderAge } from '../order-text';
 import { PaymentPill } from '../payment-pill';
+import { OrderBranchName } from './order-branch-name';
 import { OrderLink } from './order-link';
 import { OrderRowTitle } from './order-row-title';
 
@@ -25,6 +26,7 @@ export const ReadyOrderRow = memo(function ReadyOrderRow({ order }: { order: Ord
     <Card style={styles.card}>
       <OrderLink order={order} style={styles.summary}>
         <OrderRowTitle order={order} />
+        <OrderBranchName order={order} />
         <Text variant="caption">{formatItemCountAndTotal(order)}</Text>
         <Text variant="detail">
           {t('orders.pickupAt', { time: formatDateTime(order.pickupAt, nowMs) })} · {formatOrderAge(order, nowMs)}

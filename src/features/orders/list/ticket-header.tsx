@@ -10,6 +10,7 @@ import { radii, sizes, spacing } from '@/src/theme/spacing';
 
 import { formatItemCountAndTotal } from '../order-text';
 import type { OrderUrgency } from '../order-urgency';
+import { OrderBranchName } from './order-branch-name';
 
 export function TicketHeader({ order, urgency }: { order: Order; urgency: OrderUrgency }) {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ export function TicketHeader({ order, urgency }: { order: Order; urgency: OrderU
           <Text variant="caption" color={colors.onBrand}>
             {formatItemCountAndTotal(order)}
           </Text>
+          <OrderBranchName order={order} color={colors.onBrand} />
         </View>
         <View style={styles.timer}>
           <View style={styles.timerPill}>
