@@ -4,12 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { useWindowLayout } from '@/src/lib/use-window-layout';
 import { spacing } from '@/src/theme/spacing';
 
+interface ColumnPairProps {
+  start: ReactNode;
+  end: ReactNode;
+  /** For a container that stays narrow in a wide window. */
+  isAlwaysStacked?: boolean;
+}
+
 /** Side by side in a wide window and stacked otherwise. Only styles change, so a resize keeps the children's state. */
-export function ColumnPair({ start, end }: { start: ReactNode; end: ReactNode }) {
-  const { isWide } = useWindowLayout();
-  const columnStyle = [styles.stack, isWide && styles.column];
+export function ColumnPair({ start, end, isAlwaysStacked }: ColumnPairProps) {
+  const isRow = useWindowLayout().isWide && !isAlwaysStacked;
+  const columnStyle = [styles.stack, isRow && styles.column];
   return (
-    <View style={isWide ? styles.row : styles.stack}>
+    <View style={isRow ? styles.row : styles.stack}>
       <View style={columnStyle}>{start}</View>
       <View style={columnStyle}>{end}</View>
     </View>

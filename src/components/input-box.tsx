@@ -1,10 +1,18 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { useServices } from '@/src/services/services-context';
 import { colors, tones } from '@/src/theme/colors';
 import { radii, sizes, spacing } from '@/src/theme/spacing';
-import { getFontStyle, MAX_FONT_SCALE } from '@/src/theme/typography';
+import { getFontStyle, getUnclippedLineHeight, MAX_FONT_SCALE } from '@/src/theme/typography';
 
 import { Icon, type IconName } from './icon';
 import { detectScript, getBaseDirection } from './text-direction';
@@ -27,8 +35,10 @@ export function InputBox({ icon, isLtr, isInvalid, trailing, boxStyle, style, ..
   const { isRtl } = useServices().layoutDirection;
   const [isFocused, setIsFocused] = useState(false);
   const visibleText = props.value || props.placeholder || '';
-  // `lineHeight` is omitted because it displaces the text of a single-line input on iOS.
-  const { fontFamily, fontSize, color } = getFontStyle('input', detectScript(visibleText));
+  const script = detectScript(visibleText);
+  const { fontFamily, fontSize, color } = getFontStyle('input', script);
+  // On iOS, `lineHeight` displaces the text of a single-line input.
+  const lineHeight = script === 'arabic' && Platform.OS !== 'ios' ? getUnclippedLineHeight(fontSize) : undefined;
   const writingDirection = isLtr ? 'ltr' : getBaseDirection(visibleText, isRtl ? 'rtl' : 'ltr');
   // Unlike Text, TextInput does not swap `left` and `right` in a right-to-left layout.
   const textAlign = isRtl ? 'right' : 'left';
@@ -65,7 +75,7 @@ export function InputBox({ icon, isLtr, isInvalid, trailing, boxStyle, style, ..
         style={[
           styles.input,
           props.multiline && styles.multiline,
-          { fontFamily, fontSize, color, textAlign, writingDirection },
+          { fontFamily, fontSize, lineHeight, color, textAlign, writingDirection },
           style,
         ]}
       />

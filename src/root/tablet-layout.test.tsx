@@ -76,6 +76,16 @@ test('the revoke question stays open when the window narrows', async () => {
   expect(screen.getByText('Revoke this invitation?')).toBeOnTheScreen();
 });
 
+test('a branch draft survives when the window narrows', async () => {
+  installFakeRestaurant();
+  await renderApp({ path: '/branches/branch-1' });
+  await fillField('Name in English', 'Katara');
+
+  await narrowToPhone();
+
+  expect(screen.getByLabelText('Name in English')).toHaveDisplayValue('Katara');
+});
+
 test('an account form keeps its text when the window narrows', async () => {
   installFakeRestaurant();
   await renderApp({ path: '/sign-in', token: null });

@@ -49,6 +49,14 @@ export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 const MIN_ARABIC_LINE_HEIGHT_RATIO = 1.55;
 
+/** The dots of a final ي end 0.49 em below the baseline, and Readex Pro declares a descent of 0.25 em. */
+const UNCLIPPED_ARABIC_LINE_HEIGHT_RATIO = 1.75;
+
+/** The lowest line height whose box contains every Arabic letter. */
+export function getUnclippedLineHeight(fontSize: number): number {
+  return Math.ceil(fontSize * UNCLIPPED_ARABIC_LINE_HEIGHT_RATIO);
+}
+
 export function getFontStyle(variant: TextVariant, script: Script) {
   const { fontSize, lineHeight, weight, color, letterSpacing }: VariantDefinition = typography[variant];
   const fontStyle = { fontSize, color, fontFamily: fontFamilies[script][weight], includeFontPadding: false };

@@ -2,20 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { BranchFields } from '@/src/api/branches';
 import type { Branch } from '@/src/api/schema';
 import { useWorkspace } from '@/src/api/workspaces';
 import { Banner } from '@/src/components/banner';
 import { Button } from '@/src/components/button';
-import { Chip } from '@/src/components/chip';
-import { ChipGroup } from '@/src/components/chip-group';
 import { Screen } from '@/src/components/screen';
 import { showToast } from '@/src/components/show-toast';
 import { useDiscardGuard } from '@/src/components/use-discard-guard';
 import { useFormSubmit } from '@/src/components/use-form-submit';
 import { useLanguage } from '@/src/i18n/use-language';
 import { localizeName } from '@/src/lib/language';
+import { useWindowLayout } from '@/src/lib/use-window-layout';
+import { sizes, spacing } from '@/src/theme/spacing';
 
 import { ArchiveBranch } from './archive-branch';
 import { createBranchSchema, NEW_BRANCH, pickChangedFields, toBranchFields, toFormValues } from './branch-form-values';
@@ -23,7 +24,8 @@ import { returnToBranches } from './branch-navigation';
 import { GeneralSection } from './general-section';
 import { HoursSection } from './hours-section';
 import { LocationSection } from './location-section';
-import { BRANCH_SECTIONS, openSection, useBranchSection } from './use-branch-section';
+import { SectionPicker } from './section-picker';
+import { useBranchSection } from './use-branch-section';
 
 const SECTION_COMPONENTS = { general: GeneralSection, hours: HoursSection, location: LocationSection };
 
@@ -36,6 +38,7 @@ interface BranchFormProps {
 export function BranchForm({ branch, saveBranch }: BranchFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isWide } = useWindowLayout();
   const isOwner = useWorkspace().role === 'owner';
   const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
   const savedValues = toFormValues(branch ?? NEW_BRANCH);
@@ -87,25 +90,26 @@ export function BranchForm({ branch, saveBranch }: BranchFormProps) {
       title={branch ? localizeName(branch, language) : t('branches.newTitle')}
       subtitle={branch && t(`common.branchState.${branch.openState}`)}
       hasBackButton
+      maxWidth={isWide ? sizes.columnPairMaxWidth : undefined}
       // At the end of this long form, the question and its refusal would open below the visible area.
       footer={isConfirmingArchive && archiveControl ? archiveControl : saveControl}
     >
-      <ChipGroup isScrollable>
-        {BRANCH_SECTIONS.map((option) => (
-          <Chip
-            key={option.name}
-            label={t(`branches.sections.${option.name}`)}
-            icon={invalidSections.includes(option) ? 'alert-circle' : option.icon}
-            isSelected={option === section}
-            onPress={() => openSection(option)}
-          />
-        ))}
-      </ChipGroup>
-      <FormProvider {...form}>
-        <SectionFields />
-      </FormProvider>
-      {!isConfirmingArchive && archiveControl}
+      <View style={isWide ? styles.row : styles.stack}>
+        <SectionPicker section={section} invalidSections={invalidSections} />
+        <View style={[styles.stack, isWide && styles.fields]}>
+          <FormProvider {...form}>
+            <SectionFields />
+          </FormProvider>
+          {!isConfirmingArchive && archiveControl}
+        </View>
+      </View>
       {discardSheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  stack: { gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.xxl },
+  fields: { flex: 1 },
+});

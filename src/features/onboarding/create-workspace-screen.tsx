@@ -49,7 +49,7 @@ function CreateWorkspaceForm({ isMember, createWorkspace }: CreateWorkspaceFormP
         </Text>
         <Text variant="caption">{t('onboarding.create.intro')}</Text>
       </View>
-      <RestaurantFields form={form} onImageBusyChange={trackUpload} />
+      <RestaurantFields isAlwaysStacked form={form} onImageBusyChange={trackUpload} />
       {formError && <Banner tone="error" title={formError} />}
       <Button label={t('onboarding.create.submit')} {...buttonProps} disabled={buttonProps.disabled || isUploading} />
       {!isMember && <AccountActions confirmSignOut={confirmDiscard} />}

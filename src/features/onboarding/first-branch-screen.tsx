@@ -8,6 +8,7 @@ import { useWorkspace } from '@/src/api/workspaces';
 import { Banner } from '@/src/components/banner';
 import { BranchDetailsFields } from '@/src/components/branch-details-fields';
 import { Button } from '@/src/components/button';
+import { ColumnPair } from '@/src/components/column-pair';
 import { EmptyState } from '@/src/components/empty-state';
 import { FormCard } from '@/src/components/form-card';
 import { OwnerOnlyScreen } from '@/src/components/owner-only-screen';
@@ -20,6 +21,8 @@ import { useLanguage } from '@/src/i18n/use-language';
 import { isolateText } from '@/src/lib/bidi';
 import { createBranchDetailsSchema } from '@/src/lib/branch-rules';
 import { localizeName } from '@/src/lib/language';
+import { useWindowLayout } from '@/src/lib/use-window-layout';
+import { sizes } from '@/src/theme/spacing';
 
 import { buildWeeklyHours, dailyHoursSchema, DEFAULT_DAILY_HOURS } from './daily-hours';
 import { DailyHoursCard } from './daily-hours-card';
@@ -31,6 +34,7 @@ function openOrders(): void {
 function FirstBranchForm({ createBranch }: { createBranch(branch: NewBranch): Promise<unknown> }) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isWide } = useWindowLayout();
   const restaurantName = isolateText(localizeName(useWorkspace(), language));
   const form = useForm({
     resolver: zodResolver(createBranchDetailsSchema(t, language).safeExtend({ dailyHours: dailyHoursSchema })),
@@ -66,20 +70,27 @@ function FirstBranchForm({ createBranch }: { createBranch(branch: NewBranch): Pr
       hasBackButton
       action={skipLink}
       footer={footer}
+      maxWidth={isWide ? sizes.columnPairMaxWidth : undefined}
     >
-      <FormProvider {...form}>
-        <FormCard
-          icon="storefront-outline"
-          title={t('onboarding.branch.details.title')}
-          description={t('onboarding.branch.details.description')}
-        >
-          <BranchDetailsFields />
-        </FormCard>
-      </FormProvider>
-      <Controller
-        control={form.control}
-        name="dailyHours"
-        render={({ field }) => <DailyHoursCard value={field.value} onChange={field.onChange} />}
+      <ColumnPair
+        start={
+          <FormProvider {...form}>
+            <FormCard
+              icon="storefront-outline"
+              title={t('onboarding.branch.details.title')}
+              description={t('onboarding.branch.details.description')}
+            >
+              <BranchDetailsFields />
+            </FormCard>
+          </FormProvider>
+        }
+        end={
+          <Controller
+            control={form.control}
+            name="dailyHours"
+            render={({ field }) => <DailyHoursCard value={field.value} onChange={field.onChange} />}
+          />
+        }
       />
       {discardSheet}
     </Screen>

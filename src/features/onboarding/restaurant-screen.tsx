@@ -10,12 +10,15 @@ import { showToast } from '@/src/components/show-toast';
 import { useDiscardGuard } from '@/src/components/use-discard-guard';
 import { useFormSubmit } from '@/src/components/use-form-submit';
 import { usePendingUploads } from '@/src/components/use-pending-uploads';
+import { useWindowLayout } from '@/src/lib/use-window-layout';
+import { sizes } from '@/src/theme/spacing';
 
 import { RestaurantFields } from './restaurant-fields';
 import { useRestaurantForm } from './use-restaurant-form';
 
 function RestaurantEditor() {
   const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
   const updateWorkspace = useUpdateWorkspace();
   const form = useRestaurantForm(useWorkspace());
   const { isDirty, dirtyFields } = form.formState;
@@ -43,7 +46,12 @@ function RestaurantEditor() {
   );
 
   return (
-    <Screen title={t('onboarding.restaurant.title')} hasBackButton footer={footer}>
+    <Screen
+      title={t('onboarding.restaurant.title')}
+      hasBackButton
+      footer={footer}
+      maxWidth={isWide ? sizes.columnPairMaxWidth : undefined}
+    >
       <RestaurantFields form={form} onImageBusyChange={trackUpload} />
       {discardSheet}
     </Screen>
