@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Product, VariantGroup } from '@/src/api/schema';
-import { HOUR_MS } from '@/src/lib/duration';
+import { HOUR_MS, SECOND_MS } from '@/src/lib/duration';
 import { buildErrorResponse, neverRespond } from '@/src/testing/fake-api';
 import { installFakeMenuTab, MACHBOOS } from '@/src/testing/fake-menu-tab';
 import { buildVariantGroup, buildVariantOption } from '@/src/testing/menu-factories';
@@ -15,6 +15,16 @@ const UNAVAILABLE_OPTION = buildVariantOption({ unavailableBranchIds: ['branch-1
 
 function buildProductWithGroup(overrides: Partial<VariantGroup> = {}): Product {
   return { ...MACHBOOS, variantGroups: [buildVariantGroup(overrides)] };
+}
+
+/** `renderApp` restarts the fake clock at the real time, so the fake clock of an earlier test does not apply. */
+function buildExpiryInOneHour() {
+  return { 'branch-1': new Date(jest.getRealSystemTime() + HOUR_MS).toISOString() };
+}
+
+async function advanceClockByOneHour(): Promise<void> {
+  jest.setSystemTime(Date.now() + HOUR_MS);
+  await advanceTime(SECOND_MS);
 }
 
 async function renderMenu(product = buildProductWithGroup()) {
@@ -109,23 +119,23 @@ test('an optional group without an available option leaves its product orderable
 });
 
 test('a product returns at its expiry, also offline', async () => {
-  const unavailableUntil = { 'branch-1': new Date(Date.now() + 30_000).toISOString() };
+  const unavailableUntil = buildExpiryInOneHour();
   const { device } = await renderMenu({ ...MACHBOOS, availableBranchIds: [], unavailableUntil });
   act(() => device.setOnline(false));
   expect(screen.getByRole('switch', { name: SWITCH_NAME })).not.toBeChecked();
 
-  await advanceTime(60_000);
+  await advanceClockByOneHour();
 
   expect(screen.getByRole('switch', { name: SWITCH_NAME })).toBeChecked();
   expect(screen.queryByText(/^Back /)).toBeNull();
 });
 
 test('the expiry of an option makes its product orderable again', async () => {
-  const unavailableUntil = { 'branch-1': new Date(Date.now() + 30_000).toISOString() };
+  const unavailableUntil = buildExpiryInOneHour();
   await renderMenu(buildProductWithGroup({ options: [{ ...UNAVAILABLE_OPTION, unavailableUntil }] }));
   expect(screen.getByText(/Cannot be ordered/)).toBeOnTheScreen();
 
-  await advanceTime(60_000);
+  await advanceClockByOneHour();
 
   expect(screen.queryByText(/Cannot be ordered|option off/)).toBeNull();
 });
