@@ -11,7 +11,17 @@ import { queryKeys } from './query-keys';
 import type { Branch } from './schema';
 import { useWorkspace } from './workspaces';
 
-export type BranchFields = Omit<Branch, 'id' | 'workspaceId' | 'openState' | 'nextOpeningAt' | 'openStateChangesAt'>;
+export type BranchFields = Omit<
+  Branch,
+  | 'id'
+  | 'workspaceId'
+  | 'openState'
+  | 'nextOpeningAt'
+  | 'openStateChangesAt'
+  | 'pausedUntil'
+  | 'extraPrepMinutes'
+  | 'busyUntil'
+>;
 export type NewBranch = Pick<BranchFields, 'nameEn' | 'nameAr' | 'area' | 'addressText' | 'hours'> &
   Partial<BranchFields>;
 

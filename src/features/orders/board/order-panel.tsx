@@ -26,12 +26,7 @@ export function OrderPanel({ orderId, onClose }: { orderId: string; onClose: () 
   const order = orderQuery.error instanceof ApiError ? undefined : orderQuery.data;
 
   return (
-    <SafeAreaView
-      edges={['top', 'bottom']}
-      role="complementary"
-      aria-label={t('orders.detail.title')}
-      style={styles.panel}
-    >
+    <SafeAreaView edges={['top']} role="complementary" aria-label={t('orders.detail.title')} style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.titles}>
           <Text variant="screenTitle" role="heading" isLtr={!!order}>
