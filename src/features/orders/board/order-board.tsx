@@ -5,7 +5,7 @@ import { useOrderSummary } from '@/src/api/orders';
 import { SegmentedControl } from '@/src/components/segmented-control';
 import { Text } from '@/src/components/text';
 import { colors } from '@/src/theme/colors';
-import { radii, spacing } from '@/src/theme/spacing';
+import { radii, sizes, spacing } from '@/src/theme/spacing';
 
 import { DoneOrderList } from '../list/done-order-list';
 import { OpenOrderList } from '../list/open-order-list';
@@ -77,7 +77,8 @@ const styles = StyleSheet.create({
   },
   segments: { width: MIN_COLUMN_WIDTH - spacing.md },
   banners: { flexGrow: 1, flexBasis: MIN_COLUMN_WIDTH, maxHeight: 280 },
-  bannerContent: { gap: spacing.sm },
+  // One banner fits without moving the columns.
+  bannerContent: { minHeight: sizes.roundButton, gap: spacing.sm },
   columns: { width: '100%', minWidth: COLUMNS.length * MIN_COLUMN_WIDTH + spacing.xl, paddingHorizontal: 10 },
   column: { flex: 1 },
   columnHeader: {
