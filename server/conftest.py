@@ -36,6 +36,13 @@ def clock(time_machine):
 
 
 @pytest.fixture
+def frozen_clock(time_machine):
+    """A stopped clock on a whole second, for assertions on exact instants."""
+    time_machine.move_to(timezone.now().replace(microsecond=0), tick=False)
+    return time_machine
+
+
+@pytest.fixture
 def branch():
     return BranchFactory()
 

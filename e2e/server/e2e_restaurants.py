@@ -12,7 +12,7 @@ from django.utils import timezone
 from accounts.models import User
 from accounts.services import create_session
 from accounts.tokens import issue_token
-from demo.catalog import create_menu
+from demo.catalog import create_menu, switch_off_demo_option
 from demo.order_planner import FIRST_BRANCH_ORDERS, OrderPlanner
 from demo.order_writer import create_orders
 from demo.restaurant import ALWAYS_OPEN, create_branches, create_workspace
@@ -47,6 +47,7 @@ def create_restaurant(
     _add_member(workspace, staff, Role.STAFF, [first])
     if content == "demo":
         create_menu(workspace)
+        switch_off_demo_option(first)
         _create_demo_orders(first, actors=[manager, staff])
     else:
         _create_small_menu(workspace)

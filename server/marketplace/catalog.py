@@ -82,7 +82,7 @@ def _get_available_products(branch: Branch) -> dict[UUID, Payload]:
 
 def _build_selectable_groups(groups: list[Payload]) -> list[Payload]:
     """Omit the switched-off options, and each optional group that they leave without a valid selection."""
-    selectable_groups = []
+    selectable_groups: list[Payload] = []
     for group in groups:
         options = [
             {key: option[key] for key in PUBLIC_OPTION_KEYS}
@@ -90,5 +90,5 @@ def _build_selectable_groups(groups: list[Payload]) -> list[Payload]:
             if not option["unavailableBranchIds"]
         ]
         if len(options) >= max(group["min"], 1):
-            selectable_groups.append(group | {"options": options, "max": min(group["max"], len(options))})
+            selectable_groups.append({**group, "options": options, "max": min(group["max"], len(options))})
     return selectable_groups

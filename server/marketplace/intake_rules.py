@@ -8,7 +8,7 @@ from common.time import get_qatar_date, truncate_to_milliseconds
 from marketplace import errors
 from marketplace.order_request import ItemRequest
 from menu.models import Product, VariantOption
-from menu.rules import is_group_blocking
+from menu.rules import has_blocking_group
 from menu.selectors import get_available_products, get_sold_quantities, get_unavailable_option_ids
 from orders.selectors import get_reserved_quantities
 from orders.snapshots import ItemSnapshot, build_item_snapshot, count_product_quantities
@@ -56,7 +56,7 @@ def resolve_items(*, branch: Branch, requested: list[ItemRequest], now: datetime
     items = []
     for item in requested:
         product = products.get(item.product_id)
-        if product is None or _has_blocking_group(product, unavailable_option_ids):
+        if product is None or has_blocking_group(product, unavailable_option_ids):
             raise errors.ProductUnavailableError(productId=item.product_id)
         if not unavailable_option_ids.isdisjoint(item.option_ids):
             raise errors.OptionUnavailableError(productId=product.id)
@@ -84,17 +84,6 @@ def get_remaining_quantities(
 
 def _add_prep_time(branch: Branch, now: datetime) -> datetime:
     return now + timedelta(minutes=branch.prep_minutes + branch.get_extra_prep_minutes(now))
-
-
-def _has_blocking_group(product: Product, unavailable_option_ids: set[UUID]) -> bool:
-    return any(
-        is_group_blocking(
-            required=group.required,
-            min_selections=group.min_selections,
-            available_count=sum(option.id not in unavailable_option_ids for option in group.options.all()),
-        )
-        for group in product.variant_groups.all()
-    )
 
 
 def _resolve_options(product: Product, option_ids: set[UUID]) -> list[VariantOption]:

@@ -1,5 +1,7 @@
+from uuid import UUID
+
 from menu import errors
-from menu.models import VariantGroup
+from menu.models import Product, VariantGroup
 from workspaces.errors import FieldError
 
 
@@ -20,3 +22,15 @@ def is_sold_out(*, daily_limit: int | None, sold_quantity: int) -> bool:
 def is_group_blocking(*, required: bool, min_selections: int, available_count: int) -> bool:
     """Return whether the group makes its product unorderable at a branch with `available_count` options on."""
     return required and available_count < min_selections
+
+
+def has_blocking_group(product: Product, unavailable_option_ids: set[UUID]) -> bool:
+    """`product` must have `variant_groups__options` prefetched."""
+    return any(
+        is_group_blocking(
+            required=group.required,
+            min_selections=group.min_selections,
+            available_count=sum(option.id not in unavailable_option_ids for option in group.options.all()),
+        )
+        for group in product.variant_groups.all()
+    )

@@ -3,10 +3,11 @@ from pathlib import Path
 from typing import Any
 
 from demo.media import store_image
-from menu.models import Category, Product, VariantGroup, VariantOption
-from workspaces.models import Workspace
+from menu.models import Category, OptionUnavailability, Product, VariantGroup, VariantOption
+from workspaces.models import Branch, Workspace
 
 MENU_PATH = Path(__file__).parent / "data" / "menu.json"
+UNAVAILABLE_OPTION = {"group__product__name_en": "Chicken shawarma", "name_en": "Cheese"}
 
 
 def create_menu(workspace: Workspace) -> None:
@@ -19,6 +20,11 @@ def create_menu(workspace: Workspace) -> None:
             product_fields["image"] = store_image(f"products/{product_fields['image']}")
             product = Product.objects.create(workspace=workspace, category=category, **product_fields)
             _create_variant_groups(product, groups)
+
+
+def switch_off_demo_option(branch: Branch) -> None:
+    option = VariantOption.objects.get(group__product__workspace=branch.workspace, **UNAVAILABLE_OPTION)
+    OptionUnavailability.objects.create(option=option, branch=branch)
 
 
 def _create_variant_groups(product: Product, groups: list[dict[str, Any]]) -> None:

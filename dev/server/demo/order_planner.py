@@ -37,7 +37,8 @@ FIRST_BRANCH_ORDERS = [
     RecentOrder(OrderStatus.NEW, 3, 25, "العنود", 4, PaymentStatus.PAY_AT_PICKUP, "بدون بصل لو سمحت"),
     RecentOrder(OrderStatus.NEW, 6, 20, "Hamad", 2, note="Sauce on the side"),
     RecentOrder(OrderStatus.ACCEPTED, 7, 35, "فاطمة", 2, PaymentStatus.PAY_AT_PICKUP),
-    RecentOrder(OrderStatus.ACCEPTED, 9, 120, "James", 5, note="Nut allergy: please pack it separately"),
+    # Due in two hours, so it is in the Later group.
+    RecentOrder(OrderStatus.ACCEPTED, 9, 129, "James", 5, note="Nut allergy: please pack it separately"),
     RecentOrder(OrderStatus.PREPARING, 11, 20, "Leila", 3, note="Cutlery for two"),
     RecentOrder(OrderStatus.PREPARING, 16, 20, "جاسم", 2),
     RecentOrder(OrderStatus.READY, 23, 20, "Omar", 2, PaymentStatus.PAY_AT_PICKUP),

@@ -1,13 +1,15 @@
 """The branches and menus that the simulator page offers."""
 
 from typing import Any
+from uuid import UUID
 
 from django.utils import timezone
 
 from common.models import NamedModel
 from common.time import get_qatar_date
 from menu.models import Product, VariantGroup
-from menu.selectors import get_available_products, get_sold_quantities
+from menu.rules import has_blocking_group, is_sold_out
+from menu.selectors import get_available_products, get_sold_quantities, get_unavailable_option_ids
 from uploads.media import get_media_url
 from workspaces.models import Branch, WorkspaceStatus
 
@@ -26,24 +28,26 @@ def _get_name(record: NamedModel) -> str:
     return record.name_en or record.name_ar
 
 
-def _list_orderable_products(branch: Branch) -> list[Product]:
+def _list_orderable_products(branch: Branch, unavailable_option_ids: set[UUID]) -> list[Product]:
     now = timezone.now()
     product_ids = list(branch.workspace.products.values_list("id", flat=True))
     sold = get_sold_quantities(branch_id=branch.id, day=get_qatar_date(now))
     return [
         product
         for product in get_available_products(branch=branch, product_ids=product_ids, now=now).values()
-        if product.daily_limit is None or sold.get(product.id, 0) < product.daily_limit
+        if not is_sold_out(daily_limit=product.daily_limit, sold_quantity=sold.get(product.id, 0))
+        and not has_blocking_group(product, unavailable_option_ids)
     ]
 
 
 def _describe_branch(branch: Branch) -> dict[str, Any]:
-    orderable_products = _list_orderable_products(branch)
+    unavailable_option_ids = get_unavailable_option_ids(branch_id=branch.id, now=timezone.now())
+    orderable_products = _list_orderable_products(branch, unavailable_option_ids)
     categories = [
         {
             "name": _get_name(category),
             "products": [
-                _describe_product(product, is_available=product in orderable_products)
+                _describe_product(product, unavailable_option_ids, is_available=product in orderable_products)
                 for product in sorted(category.products.all(), key=lambda product: product.created_at)
                 if not product.deleted
             ],
@@ -53,7 +57,7 @@ def _describe_branch(branch: Branch) -> dict[str, Any]:
     return {"id": branch.id, "name": f"{_get_name(branch.workspace)} · {_get_name(branch)}", "categories": categories}
 
 
-def _describe_product(product: Product, *, is_available: bool) -> dict[str, Any]:
+def _describe_product(product: Product, unavailable_option_ids: set[UUID], *, is_available: bool) -> dict[str, Any]:
     return {
         "id": product.id,
         "name": _get_name(product),
@@ -61,11 +65,11 @@ def _describe_product(product: Product, *, is_available: bool) -> dict[str, Any]
         "priceQar": product.price_qar,
         "imageUrl": get_media_url(product.image),
         "available": is_available,
-        "variantGroups": [_describe_group(group) for group in product.variant_groups.all()],
+        "variantGroups": [_describe_group(group, unavailable_option_ids) for group in product.variant_groups.all()],
     }
 
 
-def _describe_group(group: VariantGroup) -> dict[str, Any]:
+def _describe_group(group: VariantGroup, unavailable_option_ids: set[UUID]) -> dict[str, Any]:
     return {
         "id": group.id,
         "name": _get_name(group),
@@ -75,5 +79,6 @@ def _describe_group(group: VariantGroup) -> dict[str, Any]:
         "options": [
             {"id": option.id, "name": _get_name(option), "priceDeltaQar": option.price_delta_qar}
             for option in group.options.all()
+            if option.id not in unavailable_option_ids
         ],
     }

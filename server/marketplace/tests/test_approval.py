@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from django.core.management import CommandError, call_command
 
+from testing.event_log import build_change_event
 from testing.mail import deliver_mail
 from workspaces.tests.factories import WorkspaceFactory
 
@@ -60,7 +61,7 @@ def test_repeated_status_sends_no_mail(marketplace_client, workspace):
 def test_change_notifies_team(event_log, marketplace_client, workspace):
     put_status(marketplace_client, workspace, "active")
 
-    assert event_log.events == [("resource.changed", {"resource": "workspace", "workspaceId": str(workspace.id)})]
+    assert event_log.events == [build_change_event("workspace", workspace.id)]
 
 
 def test_command_approves_and_mails(workspace):

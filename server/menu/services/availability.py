@@ -40,7 +40,12 @@ def set_option_availability(
     if available:
         option.unavailabilities.filter(branch_id=branch_id).delete()
     else:
-        OptionUnavailability.objects.update_or_create(option=option, branch_id=branch_id, defaults={"until": until})
+        OptionUnavailability.objects.bulk_create(
+            [OptionUnavailability(option=option, branch_id=branch_id, until=until)],
+            update_conflicts=True,
+            unique_fields=["option", "branch"],
+            update_fields=["until"],
+        )
     publish_product_change(option.group.product)
     return membership, option.group.product
 

@@ -42,6 +42,11 @@ def prepare_switch(branch):
     return Call(id=target_product(branch).id, data={"branchId": branch.id, "available": False})
 
 
+def prepare_option_switch(branch):
+    option = VariantOptionFactory(group__product__workspace=branch.workspace)
+    return Call(id=option.id, data={"branchId": branch.id, "available": False})
+
+
 def prepare_save_with_switch(branch):
     switch = prepare_switch(branch)
     return Call(id=switch.id, data={**NAME, "availabilityChanges": [switch.data]})
@@ -71,6 +76,7 @@ ROWS = [
     PermissionRow("PATCH", "/products/{id}", allow_branch_editors(200), prepare_save_with_branch_list),
     PermissionRow("DELETE", "/products/{id}", allow_editors(204), target_product),
     PermissionRow("PUT", "/products/{id}/availability", allow_branch_members(200), prepare_switch),
+    PermissionRow("PUT", "/variant-options/{id}/availability", allow_branch_members(200), prepare_option_switch),
     PermissionRow("GET", "/variant-groups/{id}", allow_workspace_members(200), target_group),
     PermissionRow("PATCH", "/variant-groups/{id}", allow_editors(200), target_group),
     PermissionRow("DELETE", "/variant-groups/{id}", allow_editors(204), target_group),

@@ -28,6 +28,11 @@ def put_availability(client, product, branch, *, available, **fields):
     return client.put(f"/products/{product.id}/availability", body)
 
 
+def put_option_availability(client, option, branch, *, available, **fields):
+    body = {"branchId": branch.id, "available": available, **fields}
+    return client.put(f"/variant-options/{option.id}/availability", body)
+
+
 def list_products(client, workspace):
     return client.get(f"/workspaces/{workspace.id}/products").json()
 

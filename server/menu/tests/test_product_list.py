@@ -97,4 +97,4 @@ def test_query_count_is_constant(owner_client, workspace, category, product_coun
     with CaptureQueriesContext(connection) as queries:
         listed = list_products(owner_client, workspace)
 
-    assert (len(listed), len(queries)) == (product_count, 8)
+    assert (len(listed), len(queries)) == (product_count, 9)

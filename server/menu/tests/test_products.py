@@ -40,6 +40,8 @@ def test_new_product_has_defaults(owner_client, branch, category):
         "dailyLimit": None,
         "soldToday": {},
         "soldOutBranchIds": [],
+        "unavailableUntil": {},
+        "unorderableBranchIds": [],
         "deleted": False,
         "variantGroups": [],
     }

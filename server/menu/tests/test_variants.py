@@ -6,6 +6,8 @@ from menu.models import VariantOption
 from menu.tests.factories import VariantGroupFactory, VariantOptionFactory
 from menu.tests.requests import build_group, build_options, get_error_paths, get_product, patch_product, post_product
 
+SWITCHED_ON = {"unavailableBranchIds": [], "unavailableUntil": {}}
+
 
 @pytest.fixture
 def stored_group(owner_client, group):
@@ -37,8 +39,8 @@ def test_product_is_created_with_its_groups(owner_client, category):
             "min": 1,
             "max": 1,
             "options": [
-                {"id": ANY, "nameEn": "Small", "nameAr": "", "priceDeltaQar": "0.00"},
-                {"id": ANY, "nameEn": "", "nameAr": "كبير", "priceDeltaQar": "3.00"},
+                {"id": ANY, "nameEn": "Small", "nameAr": "", "priceDeltaQar": "0.00", **SWITCHED_ON},
+                {"id": ANY, "nameEn": "", "nameAr": "كبير", "priceDeltaQar": "3.00", **SWITCHED_ON},
             ],
         }
     ]
@@ -114,7 +116,7 @@ def test_group_update_replaces_options_and_keeps_sent_ids(patch_group, stored_gr
 
     options = patch_group(options=[large, {"nameEn": "Family"}]).json()["options"]
 
-    assert options == [large, {"id": ANY, "nameEn": "Family", "nameAr": "", "priceDeltaQar": "0.00"}]
+    assert options == [large, {"id": ANY, "nameEn": "Family", "nameAr": "", "priceDeltaQar": "0.00", **SWITCHED_ON}]
 
 
 @pytest.mark.parametrize(

@@ -1,5 +1,5 @@
 from orders.tests.factories import OrderFactory
-from orders.tests.requests import build_status_body
+from orders.tests.requests import build_delay_body, build_status_body
 from testing.permissions import Call, PermissionRow, allow_branch_members, allow_verified, allow_workspace_members
 from workspaces.tests.permissions import target_workspace
 
@@ -22,6 +22,11 @@ def prepare_accept(branch):
     return Call(id=order.id, data=build_status_body(order, "accepted"))
 
 
+def prepare_delay(branch):
+    order = OrderFactory(branch=branch, status="accepted")
+    return Call(id=order.id, data=build_delay_body(order, 5))
+
+
 def prepare_verification(branch):
     order = OrderFactory(branch=branch, status="ready")
     return Call(id=order.id, data={"pin": order.pickup_pin})
@@ -37,5 +42,6 @@ ROWS = [
     PermissionRow("GET", "/orders/{id}", allow_branch_members(200), target_order),
     PermissionRow("GET", "/orders/{id}/history", allow_branch_members(200), target_order),
     PermissionRow("PATCH", "/orders/{id}/status", allow_branch_members(200), prepare_accept),
+    PermissionRow("POST", "/orders/{id}/delay", allow_branch_members(200), prepare_delay),
     PermissionRow("POST", "/orders/{id}/verify", allow_branch_members(200), prepare_verification),
 ]

@@ -6,7 +6,7 @@ import pytest
 from menu.models import DailySales
 from orders import services
 from orders.tests.factories import OrderFactory
-from orders.tests.requests import patch_status, verify_pickup
+from orders.tests.requests import patch_status, post_delay, verify_pickup
 from testing.clients import create_user_client
 from testing.races import run_concurrently
 
@@ -53,3 +53,12 @@ def test_parallel_accepts_of_shared_products_are_all_counted(branch, staff):
     run_concurrently(*(partial(patch_status, create_user_client(staff), order, "accepted") for order in orders))
 
     assert [sales.quantity for sales in DailySales.objects.all()] == [6, 6]
+
+
+def test_parallel_delays_of_one_version_apply_once(branch, staff):
+    order = OrderFactory(branch=branch, status="accepted")
+
+    responses = run_concurrently(*(partial(post_delay, create_user_client(staff), order, 5) for _ in range(3)))
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409]
+    assert [entry.delay_minutes for entry in order.history.all()] == [5]

@@ -11,6 +11,7 @@ from orders.tests.factories import OrderFactory
 from orders.tests.requests import build_status_body
 from orders.tests.streams import RECONNECT, place_order
 from testing.clients import create_token, get_outcome
+from testing.event_log import build_change_event
 from testing.schema import assert_matches_component
 from testing.servers import RESPONSE_TIMEOUT_SECONDS, start_server
 from workspaces.events import Resource, publish_resource_change
@@ -68,7 +69,7 @@ def test_resource_change_reaches_workspace_member(servers, branch, token):
         publish_resource_change(workspace_id=branch.workspace_id, resource=Resource.MENU)
         event = next(events)
 
-    assert event == ("resource.changed", {"resource": "menu", "workspaceId": str(branch.workspace_id)})
+    assert event == build_change_event("menu", branch.workspace_id)
     assert_matches_component(event.data, "ResourceChange")
 
 

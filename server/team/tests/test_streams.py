@@ -7,6 +7,7 @@ from orders.tests.streams import RECONNECT, place_order
 from team.tests.factories import create_invite, create_member
 from team.tests.requests import list_ids
 from testing.clients import create_token, get_outcome
+from testing.event_log import build_change_event
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -15,10 +16,6 @@ pytestmark = pytest.mark.django_db(transaction=True)
 def send_as_owner(servers, branch):
     token = create_token(branch.workspace.owner)
     return lambda method, path, body=None: servers[1].request(method, path, token=token, json=body)
-
-
-def build_change_event(resource, branch):
-    return ("resource.changed", {"resource": resource, "workspaceId": str(branch.workspace_id)})
 
 
 def test_removed_member_gets_nothing_more(servers, send_as_owner, branch):
@@ -74,7 +71,7 @@ def test_team_hears_of_archived_branch(servers, send_as_owner, branch, other_bra
     with servers[0].open_stream(create_token(staff)) as events:
         send_as_owner("DELETE", f"/branches/{other_branch.id}")
 
-        assert next(events) == build_change_event("branches", branch)
+        assert next(events) == build_change_event("branches", branch.workspace_id)
 
 
 def test_closing_ends_members_streams(servers, send_as_owner, branch, staff):
@@ -91,7 +88,7 @@ def test_invitee_hears_of_new_invite(servers, send_as_owner, branch):
     with servers[0].open_stream(create_token(user)) as events:
         send_as_owner("POST", f"/workspaces/{branch.workspace_id}/invites", body)
 
-        assert next(events) == build_change_event("invites", branch)
+        assert next(events) == build_change_event("invites", branch.workspace_id)
 
 
 def test_invitee_hears_of_revocation(servers, send_as_owner, branch):
@@ -101,7 +98,7 @@ def test_invitee_hears_of_revocation(servers, send_as_owner, branch):
     with servers[0].open_stream(create_token(user)) as events:
         send_as_owner("DELETE", f"/invites/{invite.id}")
 
-        assert next(events) == build_change_event("invites", branch)
+        assert next(events) == build_change_event("invites", branch.workspace_id)
 
 
 def test_team_hears_of_accepted_invite(servers, branch, staff):
@@ -111,4 +108,4 @@ def test_team_hears_of_accepted_invite(servers, branch, staff):
     with servers[0].open_stream(create_token(staff)) as events:
         servers[1].request("POST", f"/invites/{invite.id}/accept", token=create_token(user))
 
-        assert next(events) == build_change_event("team", branch)
+        assert next(events) == build_change_event("team", branch.workspace_id)

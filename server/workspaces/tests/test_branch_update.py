@@ -3,6 +3,7 @@ from functools import partial
 import pytest
 
 from testing.clients import create_user_client
+from testing.event_log import build_change_event
 from testing.races import run_concurrently
 from workspaces.hours import build_closed_week
 from workspaces.tests.schedules import FRIDAY, THURSDAY, build_day, build_override, parse_qatar_time
@@ -90,7 +91,7 @@ def test_invalid_change_stores_nothing(update_branch, get_branch, fields, path):
 def test_change_is_published(update_branch, branch, event_log):
     update_branch(pickupPaused=True)
 
-    assert event_log.events == [("resource.changed", {"resource": "branches", "workspaceId": str(branch.workspace_id)})]
+    assert event_log.events == [build_change_event("branches", branch.workspace_id)]
 
 
 @pytest.mark.django_db(transaction=True)

@@ -6,7 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
-from demo.catalog import create_menu
+from demo.catalog import create_menu, switch_off_demo_option
 from demo.order_planner import FIRST_BRANCH_ORDERS, OTHER_BRANCH_ORDERS, OrderPlanner
 from demo.order_writer import create_orders
 from demo.restaurant import create_branches, create_workspace
@@ -34,6 +34,7 @@ class Command(BaseCommand):
         ProductUnavailability.objects.create(
             product=workspace.products.get(name_en=UNAVAILABLE_PRODUCT_NAME), branch=branches[0]
         )
+        switch_off_demo_option(branches[0])
 
         now = timezone.now()
         for index, (branch, daily_order_count) in enumerate(zip(branches, DAILY_ORDER_COUNTS, strict=True)):
