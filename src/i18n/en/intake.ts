@@ -16,7 +16,7 @@ export const intake = {
   },
   busy: {
     title: 'Busy kitchen',
-    description: 'Adds preparation time to new orders for one hour',
+    description: 'New orders get extra time for an hour',
     option: 'Add {{duration}} of preparation time',
     activeUntil: 'Busy until {{time}}',
     effect: 'New orders take {{total}} instead of {{usual}}.',

@@ -1,7 +1,7 @@
 export const pickup = {
   title: 'Verify pickup',
   scan: 'Scan QR',
-  scanHint: 'Point the camera at the QR code on the customer’s phone.',
+  scanHint: 'Point the camera at the customer’s QR code.',
   scanPrompt: 'Ask the customer to show their QR code',
   closeScanner: 'Close the camera',
   torchOn: 'Turn the torch on',

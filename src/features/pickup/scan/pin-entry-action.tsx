@@ -12,6 +12,7 @@ import { Row } from '@/src/components/row';
 import { RowGroup } from '@/src/components/row-group';
 import { Sheet } from '@/src/components/sheet';
 import { isolateLtr } from '@/src/lib/bidi';
+import { useIsOnline } from '@/src/lib/use-is-online';
 
 import { useCounterBranches } from './use-counter-branches';
 
@@ -44,6 +45,7 @@ function ReadyOrderRows({ onSelect }: { onSelect: (order: Order) => void }) {
 /** A PIN does not identify its order, so PIN entry starts with a choice among the ready orders. */
 export function PinEntryAction() {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function openPinEntry({ id }: Order): void {
@@ -57,6 +59,7 @@ export function PinEntryAction() {
         variant="outline"
         icon="keypad-outline"
         label={t('pickup.scanFirst.enterPin')}
+        disabled={!isOnline}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet

@@ -187,7 +187,7 @@ describe('an order that cannot be handed over', () => {
   test('it can be confirmed as soon as the kitchen marks it ready', async () => {
     const { api, order } = await scanOrder({ status: 'preparing' });
 
-    await sendStreamEvent('order', api.saveOrder(buildNextVersion(order, { status: 'ready' })));
+    await sendStreamEvent('order.updated', api.saveOrder(buildNextVersion(order, { status: 'ready' })));
 
     expect(screen.getByRole('button', { name: 'Confirm pickup' })).toBeEnabled();
   });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Order } from '@/src/api/schema';
 import { Banner } from '@/src/components/banner';
 import { isolateLtr, isolateText } from '@/src/lib/bidi';
+import { useIsOnline } from '@/src/lib/use-is-online';
 
 import { CollectPaymentNote } from '../collect-payment-note';
 import { parsePickupQr, type PickupQr } from '../pickup-qr';
@@ -36,6 +37,7 @@ function PickedUpBanners({ order }: { order: Order }) {
 
 export function ScanScreen() {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const permission = useCameraPermission();
   const { requestPermission } = permission;
   const [state, setState] = useState<ScanState>({ step: 'idle' });
@@ -75,7 +77,7 @@ export function ScanScreen() {
     <ScanLayout>
       {state.step === 'pickedUp' && <PickedUpBanners order={state.order} />}
       <CounterCamera permission={permission} previousPayload={previousPayload} onScan={handleScan} />
-      {state.step === 'unrelated' && (
+      {state.step === 'unrelated' && isOnline && (
         <Banner
           tone="error"
           title={t('pickup.scanFirst.unrelated.title')}

@@ -28,7 +28,7 @@ export function ScannedOrderCard({ order }: { order: Order }) {
           </Text>
           <Text variant="rowTitle">{order.customerFirstName}</Text>
         </View>
-        {order.paymentStatus === 'paid' && <StatusPill tone="success" label={t('orders.payment.paid')} />}
+        {order.paymentStatus === 'paid' && <StatusPill tone="neutral" label={t('orders.payment.paid')} />}
       </View>
       <View style={styles.separator} />
       {order.items.map((item, index) => (
