@@ -20,6 +20,14 @@ describeInEachLanguage(() => {
     await capture('alarm-sound-off');
   });
 
+  test('on an account screen', async ({ app, restaurant, capture }) => {
+    const order = await restaurant.placeOrder();
+    await app.open({ account: restaurant.staff, path: '/settings' });
+    await expect(getAlarmBanner(app, order)).toBeVisible();
+    await app.page.getByRole('button', { name: app.t('settings.deletion.title') }).click();
+    await capture('alarm-banner-account');
+  });
+
   test('banner', async ({ app, restaurant, capture }) => {
     const order = await restaurant.placeOrder();
     await app.open({ account: restaurant.owner, path: '/menu' });

@@ -81,3 +81,13 @@ test('a form with unsaved changes asks before the workspace changes', async () =
   expect(screen.getByRole('heading', { name: /Discard/ })).toBeOnTheScreen();
   expect(useSelectionStore.getState().workspaceId).toBeNull();
 });
+
+test('the alarm can be muted on an account screen', async () => {
+  installFakeRestaurant({ orders: [buildOrder()] });
+  const { state } = await renderApp({ path: '/settings' });
+  await pressButton(/Delete account/);
+
+  await pressButton('Mute for a minute');
+
+  expect(state.isAlarmPlaying).toBe(false);
+});

@@ -89,7 +89,7 @@ test('the alarm stops in the background', async () => {
 
 test('the end of the session stops the alarm and releases the wake lock', async () => {
   const { api, state } = await renderRingingApp();
-  api.setRoute('GET /orders', () => buildErrorResponse(401, 'not_authenticated'));
+  api.setRoute('GET /orders', () => buildErrorResponse(401, { code: 'not_authenticated' }));
 
   await sendStreamEvent('error');
 
