@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 
 import type { Category, Product } from '@/src/api/schema';
 
@@ -44,8 +44,10 @@ export async function dragCategory({ page }: App, fromIndex: number, toIndex: nu
   await handles.nth(fromIndex).hover();
   const target = await handles.nth(toIndex).boundingBox();
   if (!target) throw new Error(`No category is visible at toIndex ${toIndex}`);
+  const source = await handles.nth(fromIndex).boundingBox();
   await page.mouse.down();
-  // The list activates a drag in a later frame than the press, and cancels it if the pointer moves before.
-  await page.waitForTimeout(500);
+  // The list cancels a drag if the pointer moves before the row is lifted, and reorders in a later frame than a move.
+  await expect.poll(() => handles.nth(fromIndex).boundingBox()).not.toEqual(source);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height * 0.7, { steps: 12 });
+  await expect.poll(() => handles.nth(toIndex).boundingBox()).not.toEqual(target);
 }

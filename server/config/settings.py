@@ -29,9 +29,12 @@ INSTALLED_APPS = [
     "uploads",
     "accounts",
     "workspaces",
+    "activity",
     "team",
     "menu",
+    "menu_files",
     "orders",
+    "reports",
     "closure",
     "marketplace",
 ]

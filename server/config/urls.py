@@ -8,7 +8,10 @@ urlpatterns = [
     # Before the packages whose routes it extends with DELETE.
     path("", include("closure.urls")),
     path("", include("menu.urls")),
+    path("", include("menu_files.urls")),
+    path("", include("reports.urls")),
     path("", include("team.urls")),
+    path("", include("activity.urls")),
     path("", include("workspaces.urls")),
     path("", include("accounts.urls")),
     path("", include("uploads.urls")),

@@ -48,7 +48,9 @@ export function storeOrder(queryClient: QueryClient, order: Order): void {
   void queryClient.invalidateQueries({ queryKey: queryKeys.orderHistory(order.id) });
   refetchCountsWithoutStream(queryClient, order);
   if (!cached || !isOrderOpen(order)) void queryClient.invalidateQueries({ queryKey: queryKeys.orderSummaries });
-  if (!isOrderOpen(order)) void queryClient.invalidateQueries({ queryKey: queryKeys.doneOrderLists });
+  if (isOrderOpen(order)) return;
+  void queryClient.invalidateQueries({ queryKey: queryKeys.doneOrderLists });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.salesReports(order.workspaceId) });
 }
 
 export function findListedOrder(queryClient: QueryClient, orderId: string): Order | undefined {

@@ -43,7 +43,8 @@ function refetchResource(api: ApiClient, queryClient: QueryClient, change: Resou
   const { workspaceId, productId } = change;
   if (productId) refetchProduct(api, queryClient, { workspaceId, productId });
   else void queryClient.invalidateQueries({ queryKey: getResourceKey(change) });
-  // The set-up checklist depends on every resource.
+  // The set-up checklist and the activity list depend on every resource.
+  void queryClient.invalidateQueries({ queryKey: queryKeys.activity(workspaceId) });
   void queryClient.invalidateQueries({ queryKey: queryKeys.setup(workspaceId) });
 }
 

@@ -1,3 +1,4 @@
+import { activity } from './activity';
 import { alarm } from './alarm';
 import { auth } from './auth';
 import { branches } from './branches';
@@ -12,12 +13,15 @@ import { onboarding } from './onboarding';
 import { orders } from './orders';
 import { pickup } from './pickup';
 import { product } from './product';
+import { reports } from './reports';
 import { settings } from './settings';
+import { spreadsheet } from './spreadsheet';
 import { stock } from './stock';
 import { team } from './team';
 import { ticket } from './ticket';
 
 export const ar = {
+  activity,
   alarm,
   auth,
   branches,
@@ -32,7 +36,9 @@ export const ar = {
   orders,
   pickup,
   product,
+  reports,
   settings,
+  spreadsheet,
   stock,
   team,
   ticket,
