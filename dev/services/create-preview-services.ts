@@ -3,6 +3,8 @@ import type { Services } from '@/src/services/types';
 import { createAlarmSound } from './alarm-sound';
 import { crashReporter } from './crash-reporter';
 import { dateTimePicker } from './date-time-picker';
+import { documentPicker } from './document-picker';
+import { fileSharer } from './file-sharer';
 import { imagePicker } from './image-picker';
 import { layoutDirection } from './layout-direction';
 import { locationService } from './location-service';
@@ -35,6 +37,8 @@ export function createPreviewServices(): Services {
     alarmSound: createAlarmSound(),
     wakeLock,
     printer,
+    documentPicker,
+    fileSharer,
     push: createPushService(),
   };
 }

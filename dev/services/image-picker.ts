@@ -1,17 +1,8 @@
 import { encodeUnderSizeLimit, getUploadSize } from '@/src/lib/image-limits';
 import type { ImagePicker } from '@/src/services/types';
 
+import { openFileDialog } from './file-dialog';
 import { STORAGE_KEYS } from './storage-keys';
-
-/** Browser tests answer the dialog through Playwright's `filechooser` event. */
-function openFileDialog(): Promise<File | undefined> {
-  return new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
-    input.addEventListener('change', () => resolve(input.files?.[0]));
-    input.addEventListener('cancel', () => resolve(undefined));
-    input.click();
-  });
-}
 
 async function createUploadFile(source: File): Promise<Blob> {
   const bitmap = await createImageBitmap(source);
@@ -27,7 +18,7 @@ async function createUploadFile(source: File): Promise<Blob> {
 export const imagePicker: ImagePicker = {
   async pickImage() {
     if (localStorage.getItem(STORAGE_KEYS.photoAccess) === 'denied') return { status: 'denied' };
-    const source = await openFileDialog();
+    const source = await openFileDialog('image/*');
     return source ? { status: 'picked', file: await createUploadFile(source) } : { status: 'cancelled' };
   },
 };

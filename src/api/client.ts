@@ -24,20 +24,32 @@ export function getRequestHeaders(): Record<string, string> {
   return { 'Accept-Language': i18n.language, ...(token && { Authorization: `Bearer ${token}` }) };
 }
 
-async function fetchWithTimeout(request: Request): Promise<Response> {
-  const controller = new AbortController();
+/** Awaits a network `operation` that `controller` can abort. Rejects with `TransportError`. */
+export async function awaitWithTimeout<Result>(
+  operation: Promise<Result>,
+  controller: AbortController,
+): Promise<Result> {
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
-    const response = await fetch(request, { signal: controller.signal });
-    // Buffering the body here puts a connection that stalls after the headers under the timeout too.
-    const body = await response.text();
-    return new Response(body || null, { status: response.status, headers: response.headers });
+    return await operation;
   } catch (cause) {
     // Expo's fetch rejects an aborted request with a plain Error.
     throw new TransportError(controller.signal.aborted ? 'timeout' : 'network', { cause });
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** Buffering the body puts a connection that stalls after the headers under the timeout too. */
+async function fetchBuffered(request: Request, signal: AbortSignal): Promise<Response> {
+  const response = await fetch(request, { signal });
+  const body = await response.text();
+  return new Response(body || null, { status: response.status, headers: response.headers });
+}
+
+function fetchWithTimeout(request: Request): Promise<Response> {
+  const controller = new AbortController();
+  return awaitWithTimeout(fetchBuffered(request, controller.signal), controller);
 }
 
 async function createResponseError(response: Response): Promise<Error> {

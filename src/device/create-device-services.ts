@@ -5,6 +5,8 @@ import type { Services } from '@/src/services/types';
 import { createAlarmSound } from './alarm-sound';
 import { createCrashReporter } from './crash-reporter';
 import { dateTimePicker } from './date-time-picker';
+import { documentPicker } from './document-picker';
+import { fileSharer } from './file-sharer';
 import { imagePicker } from './image-picker';
 import { layoutDirection } from './layout-direction';
 import { locationService } from './location-service';
@@ -34,6 +36,8 @@ export function createDeviceServices(): Services {
     alarmSound: createAlarmSound(),
     wakeLock,
     printer,
+    documentPicker,
+    fileSharer,
     push: null,
   };
 }

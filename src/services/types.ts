@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Coordinates } from '@/src/lib/coordinates';
 
 import type { DateTimePicker } from './date-time-picker';
+import type { DocumentPicker, FileSharer } from './files';
 
 export type Unsubscribe = () => void;
 
@@ -147,6 +148,8 @@ export interface Services {
   alarmSound: AlarmSound;
   wakeLock: WakeLock;
   printer: Printer;
+  documentPicker: DocumentPicker;
+  fileSharer: FileSharer;
   /** Null while no push provider is configured. */
   push: PushService | null;
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import type { PickedDocument } from '@/src/services/files';
 import type {
   ImagePickResult,
   LocationResult,
@@ -11,6 +12,7 @@ import type {
 } from '@/src/services/types';
 
 import { createFakeDateTimePicker } from './fake-date-time-picker';
+import { createFakeFileSharer } from './fake-file-sharer';
 import { createFakeMapPicker } from './fake-map-picker';
 
 export const FAKE_API_URL = 'http://127.0.0.1';
@@ -104,6 +106,12 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
       print: jest.fn((_document: PrintDocument) => Promise.resolve()),
       sharePdf: jest.fn((_document: PrintDocument) => Promise.resolve()),
     },
+    documentPicker: {
+      pickDocument: jest.fn((): Promise<PickedDocument | null> =>
+        Promise.resolve({ name: 'menu.csv', file: new Blob(['name_en,price'], { type: 'text/csv' }) }),
+      ),
+    },
+    fileSharer: createFakeFileSharer(),
     push: {
       register: jest.fn(() => Promise.resolve('push-token')),
       onMessage: pushMessages.subscribe,
