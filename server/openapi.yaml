@@ -2323,6 +2323,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/orders/export:
+    get:
+      operationId: exportOrders
+      description: Download the period's orders as CSV, in the language of Accept-Language.
+      parameters:
+      - in: query
+        name: branchId
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: all of the caller''s.'
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first Qatar date.
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last Qatar date. At most 366 days in all.
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workspaces/{id}/products:
     get:
       operationId: listProducts
@@ -2385,6 +2439,101 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Product'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/reports/sales:
+    get:
+      operationId: getSalesReport
+      description: Report on the orders that finished in the period. Sales count picked-up
+        orders only.
+      parameters:
+      - in: query
+        name: branchId
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: all of the caller''s.'
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: The first Qatar date.
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: The last Qatar date. At most 366 days in all.
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SalesReport'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/reports/today:
+    get:
+      operationId: getTodaySales
+      description: Sum the orders that were picked up today in Qatar.
+      parameters:
+      - in: query
+        name: branchId
+        schema:
+          type: string
+          format: uuid
+        description: 'Default: all of the caller''s.'
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TodaySales'
           description: ''
         4XX:
           description: The request was refused; `code` gives the reason.
@@ -2771,6 +2920,22 @@ components:
       required:
       - close
       - open
+    DaySales:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        totalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        orderCount:
+          type: integer
+      required:
+      - date
+      - orderCount
+      - totalQar
     DelayMinutes:
       enum:
       - 5
@@ -2851,6 +3016,28 @@ components:
           maxLength: 254
       required:
       - email
+    HourOrderCount:
+      type: object
+      properties:
+        hour:
+          type: integer
+        orderCount:
+          type: integer
+      required:
+      - hour
+      - orderCount
+    HourSales:
+      type: object
+      properties:
+        hour:
+          type: integer
+        totalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - hour
+      - totalQar
     HoursBreak:
       type: object
       properties:
@@ -3965,6 +4152,31 @@ components:
       - paid
       - pay_at_pickup
       type: string
+    PeriodSales:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        totalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        orderCount:
+          type: integer
+        averageOrderQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - averageOrderQar
+      - from
+      - orderCount
+      - to
+      - totalQar
     PickupVerificationRequest:
       type: object
       description: Exactly one of `pin` and `token`.
@@ -4065,6 +4277,25 @@ components:
       - unorderableBranchIds
       - variantGroups
       - workspaceId
+    ProductSales:
+      type: object
+      properties:
+        productId:
+          type: string
+          format: uuid
+        name:
+          $ref: '#/components/schemas/LocalizedText'
+        quantity:
+          type: integer
+        totalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+      required:
+      - name
+      - productId
+      - quantity
+      - totalQar
     ProductUpdateRequest:
       type: object
       description: |-
@@ -4172,6 +4403,75 @@ components:
       - manager
       - staff
       type: string
+    SalesReport:
+      type: object
+      properties:
+        from:
+          type: string
+          format: date
+        to:
+          type: string
+          format: date
+        totalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        orderCount:
+          type: integer
+        averageOrderQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        previous:
+          allOf:
+          - $ref: '#/components/schemas/PeriodSales'
+          description: The equally long period that ends on the day before `from`.
+        days:
+          type: array
+          items:
+            $ref: '#/components/schemas/DaySales'
+          description: Every date of the period.
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HourOrderCount'
+          description: Pickups in each Qatar hour, 0 to 23.
+        topProducts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProductSales'
+          description: At most 10, by quantity.
+        medianAcceptSeconds:
+          type:
+          - integer
+          - 'null'
+        onTimeRate:
+          type:
+          - number
+          - 'null'
+          format: double
+          description: The share, 0 to 1, that was ready by `pickupAt`.
+        rejectedCount:
+          type: integer
+        cancelledCount:
+          type: integer
+        noShowCount:
+          type: integer
+      required:
+      - averageOrderQar
+      - cancelledCount
+      - days
+      - from
+      - hours
+      - medianAcceptSeconds
+      - noShowCount
+      - onTimeRate
+      - orderCount
+      - previous
+      - rejectedCount
+      - to
+      - topProducts
+      - totalQar
     Session:
       type: object
       properties:
@@ -4182,6 +4482,24 @@ components:
       required:
       - token
       - user
+    TodaySales:
+      type: object
+      properties:
+        totalQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        orderCount:
+          type: integer
+        hours:
+          type: array
+          items:
+            $ref: '#/components/schemas/HourSales'
+          description: Sales in each Qatar hour, 0 to 23.
+      required:
+      - hours
+      - orderCount
+      - totalQar
     Token:
       type: object
       properties:
