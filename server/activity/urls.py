@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from activity import views
+
+urlpatterns = [path("workspaces/<uuid:id>/activity", views.ActivityListView.as_view())]

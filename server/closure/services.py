@@ -6,6 +6,7 @@ from django.utils import timezone
 from accounts.access import lock_user
 from accounts.models import User
 from accounts.services import anonymize_user
+from activity.services import erase_invite_email
 from closure.errors import BranchHasOpenOrdersError, HasOpenOrdersError, LastBranchError, OwnsWorkspaceError
 from common.errors import PermissionDeniedError
 from orders.models import IS_OPEN
@@ -39,7 +40,7 @@ def archive_branch(*, user: User, branch_id: UUID) -> None:
     branch.archived = True
     branch.save(update_fields=["archived"])
     publish_resource_change(workspace_id=branch.workspace_id, resource=Resource.BRANCHES)
-    remove_branch_assignments(branch)
+    remove_branch_assignments(branch, actor=user)
 
 
 @transaction.atomic
@@ -57,6 +58,7 @@ def close_workspace(*, user: User, workspace_id: UUID) -> None:
     publish_access_change(*filter_members().filter(workspace=workspace))
     delete_invites(list(filter_invites().filter(workspace=workspace)))
     workspace.memberships.all().delete()
+    workspace.activity_entries.all().delete()
 
 
 @transaction.atomic
@@ -68,5 +70,6 @@ def delete_account(*, user: User) -> None:
     workspaces = Workspace.objects.filter(id__in=memberships.values("workspace_id"))
     locked_workspaces = list(workspaces.select_for_update(no_key=True).order_by("id"))
     for membership in memberships.filter(workspace__in=locked_workspaces):
-        end_membership(membership)
+        end_membership(membership, actor=user)
+    erase_invite_email(user.email)
     anonymize_user(user)

@@ -8,7 +8,14 @@ from django.db.models.functions import Lower
 from django.utils import timezone
 
 from accounts.models import User
-from common.models import NAME_MAX_LENGTH, STORAGE_NAME_MAX_LENGTH, TEXT_MAX_LENGTH, NamedModel, UuidModel
+from common.models import (
+    NAME_MAX_LENGTH,
+    PRICE_MAX_DIGITS,
+    STORAGE_NAME_MAX_LENGTH,
+    TEXT_MAX_LENGTH,
+    NamedModel,
+    UuidModel,
+)
 from workspaces.hours import Schedule, build_closed_week
 
 DEFAULT_PREP_MINUTES = 15
@@ -161,3 +168,73 @@ class Membership(UuidModel):
     def can_access_branch(self, branch_id: UUID) -> bool:
         """`branch_id` must belong to this membership's workspace."""
         return self.role == Role.OWNER or branch_id in self.branch_ids
+
+
+class ActivityKind(models.TextChoices):
+    PRICE_CHANGED = "price_changed"
+    MADE_AVAILABLE = "made_available"
+    MADE_UNAVAILABLE = "made_unavailable"
+    HOURS_CHANGED = "hours_changed"
+    HOURS_OVERRIDES_CHANGED = "hours_overrides_changed"
+    PAUSED = "paused"
+    RESUMED = "resumed"
+    BUSY_STARTED = "busy_started"
+    BUSY_ENDED = "busy_ended"
+    INVITE_SENT = "invite_sent"
+    INVITE_REVOKED = "invite_revoked"
+    INVITE_DECLINED = "invite_declined"
+    MEMBER_JOINED = "member_joined"
+    MEMBER_LEFT = "member_left"
+    MEMBER_REMOVED = "member_removed"
+    MEMBER_ASSIGNED = "member_assigned"
+    MEMBER_UNASSIGNED = "member_unassigned"
+    ROLE_CHANGED = "role_changed"
+    OWNERSHIP_TRANSFERRED = "ownership_transferred"
+
+
+# These entries have no branch, and every manager sees them.
+IS_WORKSPACE_WIDE = Q(kind__in=["price_changed", "ownership_transferred"])
+
+
+class ActivityEntry(UuidModel):
+    """One change by one user. People are references, not snapshots, so that anonymizing a user covers the entries."""
+
+    workspace = models.ForeignKey(Workspace, models.CASCADE, related_name="activity_entries", db_index=False)
+    kind = models.CharField(max_length=32, choices=ActivityKind)
+    actor = models.ForeignKey(User, models.PROTECT, related_name="+", db_index=False)
+    member = models.ForeignKey(User, models.PROTECT, null=True, blank=True, related_name="+", db_index=False)
+    # Erased when the account with this address is deleted.
+    invite_email = models.EmailField(blank=True, default="")
+    role = models.CharField(max_length=16, choices=Role, blank=True, default="")
+    # Each is a workspaces.activity.NameSnapshot.
+    product = models.JSONField(null=True, blank=True)
+    option = models.JSONField(null=True, blank=True)
+    old_price_qar = models.DecimalField(max_digits=PRICE_MAX_DIGITS, decimal_places=2, null=True, blank=True)
+    new_price_qar = models.DecimalField(max_digits=PRICE_MAX_DIGITS, decimal_places=2, null=True, blank=True)
+    until = models.DateTimeField(null=True, blank=True)
+    extra_prep_minutes = models.PositiveSmallIntegerField(null=True, blank=True)
+    weekdays = ArrayField(models.PositiveSmallIntegerField(), default=list, blank=True)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [
+            models.Index(name="activity_by_workspace", fields=["workspace", "created_at", "id"]),
+            models.Index(
+                name="activity_workspace_wide", fields=["workspace", "created_at", "id"], condition=IS_WORKSPACE_WIDE
+            ),
+            models.Index(name="activity_by_invite_email", fields=["invite_email"], condition=~Q(invite_email="")),
+        ]
+
+
+class ActivityBranch(models.Model):
+    """A branch that an entry concerns, with its name at that time."""
+
+    entry = models.ForeignKey(ActivityEntry, models.CASCADE, related_name="branches")
+    branch = models.ForeignKey(Branch, models.CASCADE, related_name="+", db_index=False)
+    name_en = models.CharField(max_length=NAME_MAX_LENGTH, blank=True)
+    name_ar = models.CharField(max_length=NAME_MAX_LENGTH, blank=True)
+    # Copied from the entry, so that a branch's newest entries are one index range.
+    created_at = models.DateTimeField()
+
+    class Meta:
+        indexes = [models.Index(name="activity_by_branch", fields=["branch", "created_at", "entry"])]

@@ -1,3 +1,4 @@
+from copy import copy
 from datetime import datetime, timedelta
 from itertools import product
 from string import ascii_uppercase
@@ -14,6 +15,8 @@ from common.events import close_user_streams
 from common.time import truncate_to_milliseconds
 from mail.services import queue_mail
 from workspaces.access import lock_branch_for_member, lock_workspace, lock_workspace_for_owner
+from workspaces.activity import record_activity
+from workspaces.branch_activity import build_branch_entries
 from workspaces.errors import INCOMPLETE_PIN, AlreadyOwnerError, BranchLimitError, FieldError
 from workspaces.events import Resource, publish_resource_change
 from workspaces.limits import MAX_BRANCH_COUNT
@@ -83,9 +86,12 @@ def update_branch(*, user: User, branch_id: UUID, changes: dict[str, Any]) -> Br
         raise PermissionDeniedError
     if "pickup_paused" in changes:
         changes = {"paused_until": None, **changes}
+    old_branch = copy(branch)
     apply_changes(branch, changes)
     _validate_pin(branch)
     branch.save(update_fields=changes.keys())
+    entries = build_branch_entries(old_branch, branch, now=timezone.now())
+    record_activity(actor=user, workspace_id=branch.workspace_id, entries=entries, branch_ids=[branch.id])
     publish_resource_change(workspace_id=branch.workspace_id, resource=Resource.BRANCHES)
     return branch
 

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.models import User
@@ -15,9 +16,10 @@ from menu.access import (
     require_branches,
 )
 from menu.events import publish_product_change
-from menu.models import OptionUnavailability, Product, ProductUnavailability
-from menu.selectors import filter_active_unavailabilities
-from workspaces.models import Membership
+from menu.models import OptionUnavailability, Product, ProductUnavailability, VariantOption
+from menu.selectors import filter_active_option_unavailabilities, filter_active_unavailabilities
+from workspaces.activity import build_name_snapshot, record_activity
+from workspaces.models import ActivityEntry, ActivityKind, Membership
 
 
 @transaction.atomic
@@ -26,6 +28,9 @@ def set_availability(
 ) -> tuple[Membership, Product]:
     membership, product = lock_record_for_member(user=user, records=filter_products(), record_id=product_id)
     require_branches(membership, {"branchId": branch_id})
+    unavailabilities = filter_active_unavailabilities(timezone.now()).filter(product=product, branch_id=branch_id)
+    if _is_change(unavailabilities, available=available, until=until):
+        _record_availability(product, actor=user, branch_ids=[branch_id], available=available, until=until)
     save_availability(product, {branch_id: available}, until=until)
     publish_product_change(product)
     return membership, product
@@ -37,6 +42,12 @@ def set_option_availability(
 ) -> tuple[Membership, Product]:
     membership, option = lock_record_for_member(user=user, records=filter_variant_options(), record_id=option_id)
     require_branches(membership, {"branchId": branch_id})
+    product = option.group.product
+    unavailabilities = filter_active_option_unavailabilities(timezone.now()).filter(option=option, branch_id=branch_id)
+    if _is_change(unavailabilities, available=available, until=until):
+        _record_availability(
+            product, actor=user, branch_ids=[branch_id], available=available, until=until, option=option
+        )
     if available:
         option.unavailabilities.filter(branch_id=branch_id).delete()
     else:
@@ -46,8 +57,8 @@ def set_option_availability(
             unique_fields=["option", "branch"],
             update_fields=["until"],
         )
-    publish_product_change(option.group.product)
-    return membership, option.group.product
+    publish_product_change(product)
+    return membership, product
 
 
 def resolve_available_branch_ids(membership: Membership, branch_ids: list[UUID]) -> dict[UUID, bool]:
@@ -64,7 +75,7 @@ def resolve_availability_changes(membership: Membership, changes: list[dict[str,
     return {change["branch_id"]: change["available"] for change in changes}
 
 
-def save_changed_availability(product: Product, availability: Mapping[UUID, bool]) -> None:
+def save_changed_availability(product: Product, availability: Mapping[UUID, bool], *, actor: User) -> None:
     """Skip the branches that are already in the requested state, so that a timed switch keeps its end time."""
     unavailabilities = filter_active_unavailabilities(timezone.now()).filter(product=product)
     unavailable_ids = set(unavailabilities.values_list("branch_id", flat=True))
@@ -74,6 +85,9 @@ def save_changed_availability(product: Product, availability: Mapping[UUID, bool
         if available != (branch_id not in unavailable_ids)
     }
     save_availability(product, changes)
+    for available in (False, True):
+        if branch_ids := [branch_id for branch_id in changes if changes[branch_id] == available]:
+            _record_availability(product, actor=actor, branch_ids=branch_ids, available=available)
 
 
 def save_availability(product: Product, availability: Mapping[UUID, bool], *, until: datetime | None = None) -> None:
@@ -87,3 +101,28 @@ def save_availability(product: Product, availability: Mapping[UUID, bool], *, un
         unique_fields=["product", "branch"],
         update_fields=["until"],
     )
+
+
+def _is_change(active_unavailabilities: QuerySet[Any], *, available: bool, until: datetime | None) -> bool:
+    """`active_unavailabilities` has at most one row. A different `until` counts as a change."""
+    if available:
+        return active_unavailabilities.exists()
+    return not active_unavailabilities.filter(until=until).exists()
+
+
+def _record_availability(
+    product: Product,
+    *,
+    actor: User,
+    branch_ids: list[UUID],
+    available: bool,
+    until: datetime | None = None,
+    option: VariantOption | None = None,
+) -> None:
+    entry = ActivityEntry(
+        kind=ActivityKind.MADE_AVAILABLE if available else ActivityKind.MADE_UNAVAILABLE,
+        product=build_name_snapshot(product),
+        option=build_name_snapshot(option) if option else None,
+        until=None if available else until,
+    )
+    record_activity(actor=actor, workspace_id=product.workspace_id, entries=[entry], branch_ids=branch_ids)

@@ -4,6 +4,7 @@ from uuid import UUID
 from django.db import transaction
 
 from accounts.models import User
+from activity.services import PriceChange, record_price_changes
 from menu import access
 from menu.errors import UNKNOWN_CATEGORY, ProductLimitError
 from menu.events import publish_product_change
@@ -43,7 +44,7 @@ def create_product(
     product = Product.objects.create(workspace_id=workspace_id, **values)
     save_availability(product, availability)
     if variant_groups:
-        replace_variant_groups(product, variant_groups)
+        replace_variant_groups(product, variant_groups, actor=user)
     publish_product_change(product)
     return membership, product
 
@@ -61,6 +62,7 @@ def update_product(
     membership, product = access.lock_record_for_editor(
         user=user, records=access.filter_products(), record_id=product_id
     )
+    old_price_qar = product.price_qar
     apply_changes(product, changes)
     if "category_id" in changes:
         _check_category(category_id=changes["category_id"], workspace_id=product.workspace_id)
@@ -71,10 +73,12 @@ def update_product(
         availability |= resolve_availability_changes(membership, availability_changes)
 
     product.save(update_fields=changes.keys())
+    price_change = PriceChange(product, old_price_qar, product.price_qar)
+    record_price_changes(actor=user, workspace_id=product.workspace_id, changes=[price_change])
     if availability:
-        save_changed_availability(product, availability)
+        save_changed_availability(product, availability, actor=user)
     if variant_groups is not None:
-        replace_variant_groups(product, variant_groups)
+        replace_variant_groups(product, variant_groups, actor=user)
     publish_product_change(product)
     return membership, product
 

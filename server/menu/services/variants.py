@@ -10,6 +10,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from accounts.models import User
+from activity.services import PriceChange, record_price_changes
 from common.i18n import Message
 from menu.access import filter_variant_groups, lock_record_for_editor
 from menu.errors import DUPLICATE_ENTRY, UNKNOWN_GROUP, UNKNOWN_OPTION
@@ -21,6 +22,7 @@ from workspaces.models import Membership
 from workspaces.rules import apply_changes
 
 OPTION_FIELDS = ["name_en", "name_ar", "price_delta_qar", "sort_index"]
+PRICE_FIELD_INDEX = OPTION_FIELDS.index("price_delta_qar")
 
 
 @transaction.atomic
@@ -33,7 +35,7 @@ def update_variant_group(
     check_selection_range(group, option_count=len(stored_option_ids if options is None else options))
     if options is not None:
         _check_ids(options, stored_ids=stored_option_ids, path="options", unknown_message=UNKNOWN_OPTION)
-        _replace_options(_build_options(group, options), stored=group.options.all())
+        _replace_options(_build_options(group, options), stored=group.options.all(), product=group.product, actor=user)
     group.save(update_fields=changes.keys())
     publish_product_change(group.product)
     return membership, group
@@ -46,7 +48,7 @@ def delete_variant_group(*, user: User, group_id: UUID) -> None:
     publish_product_change(group.product)
 
 
-def replace_variant_groups(product: Product, entries: list[dict[str, Any]]) -> None:
+def replace_variant_groups(product: Product, entries: list[dict[str, Any]], *, actor: User) -> None:
     """Run it in the transaction that saves `product`. Its query count does not grow with `entries`."""
     stored_group_ids = set(product.variant_groups.values_list("id", flat=True))
     stored_option_ids = _get_option_ids_by_group(stored_group_ids)
@@ -74,7 +76,8 @@ def replace_variant_groups(product: Product, entries: list[dict[str, Any]]) -> N
         unique_fields=["id"],
         update_fields=["name_en", "name_ar", "required", "min_selections", "max_selections", "sort_index"],
     )
-    _replace_options(options, stored=VariantOption.objects.filter(group_id__in=stored_group_ids))
+    stored_options = VariantOption.objects.filter(group_id__in=stored_group_ids)
+    _replace_options(options, stored=stored_options, product=product, actor=actor)
     VariantGroup.objects.filter(id__in=stored_group_ids - {group.id for group in groups}).delete()
 
 
@@ -102,10 +105,18 @@ def _build_options(group: VariantGroup, entries: list[dict[str, Any]]) -> list[V
     return [VariantOption(group_id=group.id, sort_index=index, **entry) for index, entry in enumerate(entries)]
 
 
-def _replace_options(options: list[VariantOption], *, stored: QuerySet[VariantOption]) -> None:
+def _replace_options(
+    options: list[VariantOption], *, stored: QuerySet[VariantOption], product: Product, actor: User
+) -> None:
     """Write only the differences, because a save sends up to 2,000 options and usually changes few."""
     stored_values = {row[0]: row[1:] for row in stored.values_list("id", *OPTION_FIELDS)}
     get_values = attrgetter(*OPTION_FIELDS)
     changed = [option for option in options if get_values(option) != stored_values.get(option.id)]
     stored.filter(id__in=stored_values.keys() - {option.id for option in options}).delete()
     VariantOption.objects.bulk_create(changed, update_conflicts=True, unique_fields=["id"], update_fields=OPTION_FIELDS)
+    price_changes = [
+        PriceChange(product, stored_values[option.id][PRICE_FIELD_INDEX], option.price_delta_qar, option)
+        for option in changed
+        if option.id in stored_values
+    ]
+    record_price_changes(actor=actor, workspace_id=product.workspace_id, changes=price_changes)

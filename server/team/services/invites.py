@@ -17,15 +17,16 @@ from team.access import (
     require_editable,
     require_grantable,
 )
+from team.activity import record_team_change
 from team.errors import ALREADY_INVITED, ALREADY_MEMBER, InviteLimitError, MemberLimitError
 from team.events import publish_access_change, publish_invite_change
 from team.limits import MAX_MEMBER_COUNT, MAX_PENDING_INVITE_COUNT
 from team.mails import build_invite_mail
-from team.rules import list_hidden_branch_ids
+from team.rules import list_hidden_branch_ids, list_shared_branch_ids
 from team.selectors import TeamEntry
 from workspaces.access import lock_workspace_for_member
 from workspaces.errors import FieldError
-from workspaces.models import Membership, MembershipStatus, Role
+from workspaces.models import ActivityKind, Membership, MembershipStatus, Role
 
 
 @transaction.atomic
@@ -44,6 +45,7 @@ def create_invite(*, user: User, workspace_id: UUID, email: str, role: Role, bra
         invited_by=user,
     )
     _send_invite(invite, sender=user)
+    record_team_change(ActivityKind.INVITE_SENT, actor=user, targets=[invite], branch_ids=branch_ids)
     return TeamEntry(caller, invite)
 
 
@@ -62,6 +64,8 @@ def resend_invite(*, user: User, invite_id: UUID) -> TeamEntry:
 def revoke_invite(*, user: User, invite_id: UUID) -> None:
     caller, invite = lock_target(user=user, targets=filter_invites(), target_id=invite_id)
     require_editable(caller, invite)
+    revoked_branch_ids = list_shared_branch_ids(caller, invite)
+    record_team_change(ActivityKind.INVITE_REVOKED, actor=user, targets=[invite], branch_ids=revoked_branch_ids)
     if remaining_branch_ids := list_hidden_branch_ids(caller, invite):
         invite.branch_ids = remaining_branch_ids
         invite.save(update_fields=["branch_ids"])
@@ -79,13 +83,16 @@ def accept_invite(*, user: User, invite_id: UUID) -> Membership:
     membership.invite_email = ""
     membership.created_at = timezone.now()
     membership.save(update_fields=["user", "status", "invite_email", "created_at"])
+    record_team_change(ActivityKind.MEMBER_JOINED, actor=user, targets=[membership], branch_ids=membership.branch_ids)
     publish_access_change(membership)
     return membership
 
 
 @transaction.atomic
 def decline_invite(*, user: User, invite_id: UUID) -> None:
-    delete_invites([lock_received_invite(user=user, invite_id=invite_id)])
+    invite = lock_received_invite(user=lock_user(user.id), invite_id=invite_id)
+    record_team_change(ActivityKind.INVITE_DECLINED, actor=user, targets=[invite], branch_ids=invite.branch_ids)
+    delete_invites([invite])
 
 
 def delete_invites(invites: list[Membership]) -> None:
