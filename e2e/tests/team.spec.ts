@@ -42,10 +42,11 @@ test('an invited manager signs in, accepts, and sees only the assigned branches'
   await waitForCachedOrder(app, assignedOrder);
   await openBranchPicker(app, secondBranch.name.en);
   await expect(app.page.getByRole('dialog').getByRole('radio')).toContainText([
+    'All my branches',
     secondBranch.name.en,
     thirdBranch.name.en,
   ]);
-  await expect(app.page.getByRole('dialog').getByRole('radio')).toHaveCount(2);
+  await expect(app.page.getByRole('dialog').getByRole('radio')).toHaveCount(3);
   expect(await app.readStorage()).not.toContain(otherOrder.id);
 });
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { isolateText } from '@/src/lib/bidi';
 import { tones } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/spacing';
 
@@ -13,7 +14,7 @@ export function CustomerNote({ note, numberOfLines }: { note: string; numberOfLi
         <Icon name="chatbox-ellipses-outline" size={14} color={tones.warning.text} />
       </View>
       <Text variant="label" color={tones.warning.text} numberOfLines={numberOfLines} style={styles.text}>
-        {note}
+        {isolateText(note)}
       </Text>
     </View>
   );

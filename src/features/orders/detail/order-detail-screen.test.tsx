@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Order } from '@/src/api/schema';
+import { isolateText } from '@/src/lib/bidi';
 import { buildNextVersion, buildOrder, buildOrderItem } from '@/src/testing/factories';
 import { buildErrorResponse } from '@/src/testing/fake-api';
 import { installFakeRestaurant } from '@/src/testing/fake-restaurant';
@@ -23,7 +24,7 @@ test('an item shows its options, note and line total', async () => {
   await renderOrderDetail(buildOrder({ items: [item] }));
 
   expect(screen.getByText(/Size: Large .\(\+1\.50\)/)).toBeOnTheScreen();
-  expect(screen.getByText('No onions')).toBeOnTheScreen();
+  expect(screen.getByText(isolateText('No onions'))).toBeOnTheScreen();
   expect(screen.getByText('64.47 QAR')).toBeOnTheScreen();
 });
 
