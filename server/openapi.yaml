@@ -2021,6 +2021,53 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/activity:
+    get:
+      operationId: listActivity
+      description: List changes, newest first. A manager gets prices, ownership and
+        their own branches. Staff get 403.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: uuid
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityPage'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /workspaces/{id}/branches:
     get:
       operationId: listBranches
@@ -2310,6 +2357,151 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/Membership'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/menu/export:
+    get:
+      operationId: exportMenu
+      description: Download the products in menu order, without variants and images.
+      parameters:
+      - in: query
+        name: format
+        schema:
+          enum:
+          - csv
+          - xlsx
+          type: string
+          default: csv
+          minLength: 1
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/menu/import:
+    post:
+      operationId: importMenu
+      description: |-
+        Preview or apply a file. Applying fails with 400 `import_has_errors` if any row has an error.
+
+        An unreadable file is 400 with a code for its cause, and a file over 2,000,000 bytes is 413.
+      parameters:
+      - in: query
+        name: dryRun
+        schema:
+          type: boolean
+          default: true
+        description: True previews and writes nothing.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/MenuUploadRequest'
+        required: true
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MenuImport'
+          description: ''
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+  /workspaces/{id}/menu/template:
+    get:
+      operationId: getMenuTemplate
+      description: Download the header row and two example products.
+      parameters:
+      - in: query
+        name: format
+        schema:
+          enum:
+          - csv
+          - xlsx
+          type: string
+          default: csv
+          minLength: 1
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - workspaces
+      security:
+      - sessionToken: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
           description: ''
         4XX:
           description: The request was refused; `code` gives the reason.
@@ -2651,6 +2843,107 @@ paths:
                 $ref: '#/components/schemas/ErrorBody'
 components:
   schemas:
+    ActivityEntry:
+      type: object
+      description: A field that does not apply to `kind` is null or an empty list.
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/Kind'
+        createdAt:
+          type: string
+          format: date-time
+        actorName:
+          type: string
+        branches:
+          type: array
+          items:
+            $ref: '#/components/schemas/NameSnapshot'
+          description: Only the caller's branches.
+        product:
+          oneOf:
+          - $ref: '#/components/schemas/NameSnapshot'
+          - type: 'null'
+        option:
+          oneOf:
+          - $ref: '#/components/schemas/NameSnapshot'
+          - type: 'null'
+          description: Set when the change was to this option of `product`.
+        oldPriceQar:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        newPriceQar:
+          type:
+          - string
+          - 'null'
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+        until:
+          type:
+          - string
+          - 'null'
+          format: date-time
+          description: The end of a timed pause, busy period or unavailability.
+        extraPrepMinutes:
+          type:
+          - integer
+          - 'null'
+        weekdays:
+          type: array
+          items:
+            type: integer
+          description: The changed days. 0 is Sunday.
+        memberName:
+          type:
+          - string
+          - 'null'
+        inviteEmail:
+          type:
+          - string
+          - 'null'
+          description: Also null after the account with that address was deleted.
+        role:
+          description: The role after the change.
+          oneOf:
+          - $ref: '#/components/schemas/Role'
+          - $ref: '#/components/schemas/Null'
+      required:
+      - actorName
+      - branches
+      - createdAt
+      - extraPrepMinutes
+      - id
+      - inviteEmail
+      - kind
+      - memberName
+      - newPriceQar
+      - oldPriceQar
+      - option
+      - product
+      - role
+      - until
+      - weekdays
+    ActivityPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityEntry'
+        next:
+          type:
+          - string
+          - 'null'
+          format: uuid
+          description: The `cursor` of the next page.
+      required:
+      - next
+      - results
     AvailabilityChangeRequest:
       type: object
       properties:
@@ -2880,6 +3173,27 @@ components:
         nameAr:
           type: string
           maxLength: 80
+    ChangedProduct:
+      type: object
+      properties:
+        row:
+          type: integer
+        productId:
+          type: string
+          format: uuid
+        name:
+          allOf:
+          - $ref: '#/components/schemas/MenuNames'
+          description: The name before the import.
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportChange'
+      required:
+      - changes
+      - name
+      - productId
+      - row
     DayHours:
       type: object
       description: Qatar clock times. A `close` at or before `open` falls on the next
@@ -3102,6 +3416,57 @@ components:
       - endDate
       - hours
       - startDate
+    ImportChange:
+      type: object
+      description: Null is an empty text or no daily limit.
+      properties:
+        column:
+          $ref: '#/components/schemas/MenuColumn'
+        oldValue:
+          type:
+          - string
+          - 'null'
+        newValue:
+          type:
+          - string
+          - 'null'
+      required:
+      - column
+      - newValue
+      - oldValue
+    ImportRowError:
+      type: object
+      properties:
+        row:
+          type: integer
+        column:
+          oneOf:
+          - $ref: '#/components/schemas/MenuColumn'
+          - type: 'null'
+        message:
+          type: string
+      required:
+      - column
+      - message
+      - row
+    ImportedProduct:
+      type: object
+      properties:
+        row:
+          type: integer
+        name:
+          $ref: '#/components/schemas/MenuNames'
+        category:
+          $ref: '#/components/schemas/MenuNames'
+        priceQar:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,6}(?:\.\d{0,2})?$
+      required:
+      - category
+      - name
+      - priceQar
+      - row
     Invite:
       type: object
       properties:
@@ -3177,6 +3542,28 @@ components:
       - logoUrl
       - nameAr
       - nameEn
+    Kind:
+      enum:
+      - price_changed
+      - made_available
+      - made_unavailable
+      - hours_changed
+      - hours_overrides_changed
+      - paused
+      - resumed
+      - busy_started
+      - busy_ended
+      - invite_sent
+      - invite_revoked
+      - invite_declined
+      - member_joined
+      - member_left
+      - member_removed
+      - member_assigned
+      - member_unassigned
+      - role_changed
+      - ownership_transferred
+      type: string
     Locale:
       enum:
       - en
@@ -3677,6 +4064,85 @@ components:
             format: uuid
           maxItems: 100
           minItems: 1
+    MenuColumn:
+      type: string
+      enum:
+      - category_en
+      - category_ar
+      - name_en
+      - name_ar
+      - description_en
+      - description_ar
+      - price
+      - daily_limit
+    MenuImport:
+      type: object
+      description: Each `row` is the number that a spreadsheet program shows.
+      properties:
+        applied:
+          type: boolean
+        columns:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuColumn'
+          description: The columns found. The others stay as they are.
+        newCategories:
+          type: array
+          items:
+            $ref: '#/components/schemas/MenuNames'
+        newProducts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportedProduct'
+        changedProducts:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChangedProduct'
+        unchangedCount:
+          type: integer
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/ImportRowError'
+      required:
+      - applied
+      - changedProducts
+      - columns
+      - errors
+      - newCategories
+      - newProducts
+      - unchangedCount
+    MenuNames:
+      type: object
+      description: One of the two may be empty.
+      properties:
+        en:
+          type: string
+        ar:
+          type: string
+      required:
+      - ar
+      - en
+    MenuUploadRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+          description: XLSX, or CSV in UTF-8.
+      required:
+      - file
+    NameSnapshot:
+      type: object
+      description: The names at the time of the change. One of the two may be empty.
+      properties:
+        nameEn:
+          type: string
+        nameAr:
+          type: string
+      required:
+      - nameAr
+      - nameEn
     NewBranchRequest:
       type: object
       description: Needs a name in at least one language. Without `hours` the branch
