@@ -1,18 +1,22 @@
 import asyncio
 import contextvars
+from collections.abc import Awaitable, Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
-from typing import cast
+from typing import Any, TypeVar, cast
 
 from django.conf import settings
 from django.core import signals
 from django.core.handlers.asgi import ASGIRequest
 from django.core.handlers.base import BaseHandler
+from django.db import close_old_connections
 from django.http import HttpResponse, HttpResponseBase, StreamingHttpResponse
 
 from common.asgi import AsgiMessage, Receive, Scope, Send, read_body, send_error
 from common.errors import BodyTooLargeError, MalformedRequestError
 from common.events import server_loop
+
+T = TypeVar("T")
 
 
 class ThreadPoolHandler(BaseHandler):
@@ -36,32 +40,56 @@ class ThreadPoolHandler(BaseHandler):
         except (BodyTooLargeError, MalformedRequestError) as error:
             await send_error(scope, send, error)
             return
-        loop = asyncio.get_running_loop()
-        server_loop.set(loop)
+        server_loop.set(asyncio.get_running_loop())
         context = contextvars.copy_context()
-        for message in await loop.run_in_executor(self._executor, context.run, self._respond, request, send, loop):
-            await send(message)
+        response = await self._run_on_pool(context, self._respond, request)
+        if isinstance(response, HttpResponse):
+            await send(_build_start_message(response))
+            await send({"type": "http.response.body", "body": response.content})
+        else:
+            await self._send_streamed(context, cast("StreamingHttpResponse", response), receive, send)
 
-    def _respond(self, request: ASGIRequest, send: Send, loop: asyncio.AbstractEventLoop) -> list[AsgiMessage]:
-        """Run on a pool thread, and return the messages that remain to be sent."""
+    def _run_on_pool(self, context: contextvars.Context, function: Callable[..., T], *args: Any) -> Awaitable[T]:
+        return asyncio.get_running_loop().run_in_executor(self._executor, context.run, function, *args)
 
-        async def send_message(message: AsgiMessage) -> None:
-            await send(message)
-
+    def _respond(self, request: ASGIRequest) -> HttpResponseBase:
         signals.request_started.send(sender=type(self), scope=request.scope)
         response = self.get_response(request)
-        try:
-            if isinstance(response, HttpResponse):
-                return [_build_start_message(response), {"type": "http.response.body", "body": response.content}]
-            # A streamed body may read from this thread's database connection, so it is consumed here.
-            asyncio.run_coroutine_threadsafe(send_message(_build_start_message(response)), loop).result()
-            for chunk in cast("StreamingHttpResponse", response):
-                message = {"type": "http.response.body", "body": chunk, "more_body": True}
-                asyncio.run_coroutine_threadsafe(send_message(message), loop).result()
-            return [{"type": "http.response.body"}]
-        finally:
+        if response.streaming:
+            close_old_connections()
+        else:
             # Sends `request_finished`, which returns the database connection to the pool.
             response.close()
+        return response
+
+    async def _send_streamed(
+        self, context: contextvars.Context, response: StreamingHttpResponse, receive: Receive, send: Send
+    ) -> None:
+        """Produce each chunk on the pool and send it from the loop, so a stalled client holds no thread.
+
+        Chunks may run on different threads: a body must not keep a cursor or a transaction open across a `yield`.
+        """
+        chunks = iter(response)
+        # The request body has been read, so the only message left is `http.disconnect`.
+        disconnection = asyncio.ensure_future(receive())
+        try:
+            await send(_build_start_message(response))
+            while (chunk := await self._run_on_pool(context, _read_chunk, chunks)) is not None:
+                if disconnection.done():
+                    return
+                await send({"type": "http.response.body", "body": chunk, "more_body": True})
+            await send({"type": "http.response.body"})
+        finally:
+            disconnection.cancel()
+            # A new context, because after a cancellation `_read_chunk` may still be running in `context`.
+            await self._run_on_pool(context.copy(), response.close)
+
+
+def _read_chunk(chunks: Iterator[bytes]) -> bytes | None:
+    try:
+        return next(chunks, None)
+    finally:
+        close_old_connections()
 
 
 def _build_request(scope: Scope, body: bytes) -> ASGIRequest:
