@@ -55,7 +55,7 @@ class OrderExportView(APIView):
         period = query["period"]
         disposition = content_disposition_header(True, f"orders-{period.first_day}-to-{period.last_day}.csv")
         return StreamingHttpResponse(
-            generate_order_csv(scope=scope, period=period, language=translation.get_language()),
+            generate_order_csv(scope=scope, period=period, language=translation.get_language_from_request(request)),
             content_type="text/csv; charset=utf-8",
             headers={"Content-Disposition": disposition, "Cache-Control": "no-store"},
         )

@@ -27,7 +27,9 @@ def assert_matches_component(data, component_name):
 def assert_matches_operation(response, *, method, route):
     responses = load_openapi_document()["paths"][route][method.lower()]["responses"]
     declared = responses["4XX" if 400 <= response.status_code < 500 else str(response.status_code)]
-    if "content" in declared:
+    if "application/json" in declared.get("content", {}):
         assert_matches_schema(response.json(), declared["content"]["application/json"]["schema"])
+    elif "content" in declared:
+        assert response["Content-Type"].partition(";")[0] in declared["content"]
     else:
         assert response.content == b""

@@ -1,6 +1,6 @@
+from reports.tests.requests import PERIOD
 from testing.permissions import Call, PermissionRow, allow_branch_members, allow_workspace_members
 
-PERIOD = {"from": "2027-01-01", "to": "2027-01-31"}
 DENY_STAFF = {"staff": 403, "other_branch_staff": 403}
 ROUTES = ["/workspaces/{id}/reports/sales", "/workspaces/{id}/reports/today", "/workspaces/{id}/orders/export"]
 
