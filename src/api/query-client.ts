@@ -13,8 +13,8 @@ function isTimeout(error: Error): boolean {
 export function createQueryClient(onTimeout: (error: Error, retry: () => void) => void): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     queryCache: new QueryCache({
-      onError: (error) => {
-        if (isTimeout(error)) onTimeout(error, refetchFailedQueries);
+      onError: (error, query) => {
+        if (isTimeout(error) && !query.meta?.isSilent) onTimeout(error, refetchFailedQueries);
       },
     }),
     defaultOptions: {

@@ -17,8 +17,8 @@ import type { Workspace } from './schema';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** A query with `isTransient` is left out of the offline cache. */
-    queryMeta: { isTransient?: boolean };
+    /** A query with `isTransient` is left out of the offline cache. One with `isSilent` reports no timeout. */
+    queryMeta: { isTransient?: boolean; isSilent?: boolean };
   }
 }
 

@@ -26,3 +26,7 @@ export function canChangeIntake(role: Role): boolean {
 export function canEditMenu(role: Role): boolean {
   return role !== 'staff';
 }
+
+export function canViewSales(role: Role): boolean {
+  return role !== 'staff';
+}

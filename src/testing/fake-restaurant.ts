@@ -35,6 +35,7 @@ export function installFakeRestaurant(overrides: Partial<RestaurantData> = {}) {
       hasProduct: false,
       hasTeam: false,
     }));
+    api.setRoute(`GET /workspaces/${id}/reports/today`, () => ({ totalQar: '0.00', orderCount: 0, hours: [] }));
     api.setRoute(`GET /workspaces/${id}/branches`, () => data.branches.filter(({ workspaceId }) => workspaceId === id));
   }
   api.setRoute('GET /orders', ({ query }) => ({

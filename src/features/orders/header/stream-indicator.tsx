@@ -7,6 +7,7 @@ import { useIsOnline } from '@/src/lib/use-is-online';
 import { useStreamStore } from '@/src/stores/stream-store';
 import { colors } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/spacing';
+import { MAX_COMPACT_FONT_SCALE } from '@/src/theme/typography';
 
 export function StreamIndicator() {
   const { t } = useTranslation();
@@ -17,7 +18,14 @@ export function StreamIndicator() {
   return (
     <View accessible role="status" style={styles.indicator}>
       <Icon name={status === 'live' ? 'radio-outline' : 'sync-outline'} size={16} color={colors.onBrand} />
-      <Text variant="label" color={colors.onBrand}>
+      <Text
+        variant="pill"
+        color={colors.onBrand}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        numberOfLines={2}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {t(`orders.stream.${status}`)}
       </Text>
     </View>
@@ -26,4 +34,6 @@ export function StreamIndicator() {
 
 const styles = StyleSheet.create({
   indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The longest Arabic status wraps, which leaves room for today's sales at 360 points.
+  label: { maxWidth: 80 },
 });
