@@ -8,7 +8,11 @@ export function openNewProduct(categoryId?: string): void {
   router.navigate({ pathname: '/products/new', params: { categoryId } });
 }
 
-export function returnToMenu(categoryId: string): void {
+export function openMenuImport(): void {
+  router.navigate('/menu-import');
+}
+
+export function returnToMenu(categoryId?: string): void {
   router.dismissTo({ pathname: '/menu', params: { categoryId } });
 }
 

@@ -25,7 +25,7 @@ import { BranchButton } from './list/branch-button';
 import { CategoryChips } from './list/category-chips';
 import { NoSearchResults } from './list/no-search-results';
 import { ProductList } from './list/product-list';
-import { openNewProduct } from './menu-navigation';
+import { openMenuImport, openNewProduct } from './menu-navigation';
 import { StockSheet } from './stock/stock-sheet';
 import { useMenu } from './use-menu';
 
@@ -72,7 +72,12 @@ export function MenuScreen() {
               <TextLink icon="add" label={t('menu.addCategory')} disabled={!isOnline} onPress={openNewCategory} />
             )}
           </View>
-          <SearchField value={searchInput} onChangeText={setSearchInput} placeholder={t('menu.search')} />
+          <View style={styles.actions}>
+            <View style={styles.search}>
+              <SearchField value={searchInput} onChangeText={setSearchInput} placeholder={t('menu.search')} />
+            </View>
+            {canEdit && <RoundButton icon="swap-vertical" label={t('spreadsheet.title')} onPress={openMenuImport} />}
+          </View>
           <CategoryChips categories={categories} selectedId={categoryId} canEdit={canEdit} />
         </View>
       )}
@@ -124,6 +129,7 @@ const styles = StyleSheet.create({
     borderColor: colors.separator,
   },
   actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  search: { flex: 1 },
   notices: { gap: spacing.sm, paddingTop: spacing.sm },
   fallback: { flex: 1, overflow: 'hidden', padding: spacing.lg },
 });

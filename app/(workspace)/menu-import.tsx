@@ -1,0 +1,1 @@
+export { MenuImportScreen as default } from '@/src/features/menu/import/menu-import-screen';
