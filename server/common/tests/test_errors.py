@@ -1,7 +1,6 @@
 import pytest
-from django.db import OperationalError
+from django.db import OperationalError, connection
 
-from accounts.models import Session
 from testing.clients import get_outcome
 
 
@@ -66,11 +65,13 @@ def test_field_message_follows_accept_language(client):
     ("exception", "expected"),
     [(OperationalError(), (503, "service_unavailable")), (RuntimeError(), (500, "server_error"))],
 )
-def test_server_failure_is_json_5xx(staff_client, monkeypatch, exception, expected):
+def test_server_failure_is_json_5xx(staff_client, exception, expected):
     def raise_exception(*args):
         raise exception
 
-    monkeypatch.setattr(Session.objects, "select_related", raise_exception)
     staff_client.raise_request_exception = False
 
-    assert get_outcome(staff_client.get("/me")) == expected
+    with connection.execute_wrapper(raise_exception):
+        response = staff_client.get("/me")
+
+    assert get_outcome(response) == expected
