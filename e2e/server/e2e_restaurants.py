@@ -12,6 +12,7 @@ from django.utils import timezone
 from accounts.models import User
 from accounts.services import create_session
 from accounts.tokens import issue_token
+from demo.activity import create_activity
 from demo.catalog import create_menu, switch_off_demo_option
 from demo.order_planner import FIRST_BRANCH_ORDERS, OrderPlanner
 from demo.order_writer import create_orders
@@ -48,6 +49,7 @@ def create_restaurant(
     if content == "demo":
         create_menu(workspace)
         switch_off_demo_option(first)
+        create_activity(workspace, [first, second, third], manager=manager, staff=staff)
         _create_demo_orders(first, actors=[manager, staff])
     else:
         _create_small_menu(workspace)

@@ -20,6 +20,7 @@ interface QueryListProps<Item> {
   header?: ReactNode;
   footer?: ReactElement;
   emptyState?: ReactElement;
+  onEndReached?(): void;
 }
 
 /** Replaces FlatList's `numColumns`, which cannot change without remounting the list and its header. */
@@ -38,6 +39,7 @@ export function QueryList<Item extends { id: string }>({
   header,
   footer,
   emptyState,
+  onEndReached,
 }: QueryListProps<Item>) {
   const queryClient = useQueryClient();
   const queryKey = queryKeys.workspaceData(useWorkspace().id);
@@ -59,6 +61,7 @@ export function QueryList<Item extends { id: string }>({
         </View>
       )}
       refreshControl={refreshControl}
+      onEndReached={onEndReached}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={

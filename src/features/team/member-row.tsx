@@ -7,15 +7,15 @@ import { Avatar } from '@/src/components/avatar';
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
 import { colors } from '@/src/theme/colors';
-import { radii, sizes, spacing } from '@/src/theme/spacing';
+import { radii, spacing } from '@/src/theme/spacing';
 
 import { AssignedBranches } from './assigned-branches';
+import { cardRowStyles } from './card-row-styles';
 import { RolePill } from './role-pill';
 
 interface MemberRowProps {
   member: Membership;
   isCurrentUser: boolean;
-  /** The rows of a virtualized list have no common parent, so the first and the last draw the card's corners. */
   isFirst: boolean;
   isLast: boolean;
   /** In a grid, each member is a card of its own. */
@@ -24,7 +24,12 @@ interface MemberRowProps {
 
 export function MemberRow({ member, isCurrentUser, isFirst, isLast, isStandalone }: MemberRowProps) {
   const { t } = useTranslation();
-  const rowStyle = [styles.row, isFirst && styles.first, isLast && styles.last, isStandalone && styles.standalone];
+  const rowStyle = [
+    cardRowStyles.row,
+    isFirst && cardRowStyles.first,
+    isLast && cardRowStyles.last,
+    isStandalone && styles.standalone,
+  ];
   const content = (
     <>
       <Avatar name={member.displayName} imageUrl={member.photoUrl} seed={member.userId} />
@@ -66,19 +71,6 @@ export function MemberRow({ member, isCurrentUser, isFirst, isLast, isStandalone
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 68,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingHorizontal: sizes.cardPadding,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.cardBorder,
-  },
-  first: { borderTopWidth: 1, borderTopStartRadius: radii.card, borderTopEndRadius: radii.card },
-  last: { borderBottomStartRadius: radii.card, borderBottomEndRadius: radii.card },
   standalone: { flexGrow: 1, marginBottom: spacing.md, borderTopWidth: 1, borderRadius: radii.card },
   pressed: { backgroundColor: colors.cream },
   lines: { flex: 1, gap: 2 },

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-export type TeamSegment = 'members' | 'invites';
+export type TeamSegment = 'members' | 'invites' | 'activity';
 
 export function openInviteForm(): void {
   router.navigate('/team/invite');

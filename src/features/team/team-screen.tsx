@@ -1,33 +1,29 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useMembers, useWorkspaceInvites } from '@/src/api/team';
 import { useWorkspace } from '@/src/api/workspaces';
 import { RoundButton } from '@/src/components/round-button';
 import { Screen } from '@/src/components/screen';
-import { SegmentedControl, type Segment } from '@/src/components/segmented-control';
+import { SegmentedControl } from '@/src/components/segmented-control';
 import { canManageTeam } from '@/src/lib/roles';
 import { useWindowLayout } from '@/src/lib/use-window-layout';
 import { sizes, spacing } from '@/src/theme/spacing';
 
+import { ActivityList } from './activity/activity-list';
 import { InviteList } from './invite-list';
 import { MemberList } from './member-list';
 import { TeamColumn } from './team-column';
-import { openInviteForm, type TeamSegment } from './team-navigation';
+import { openInviteForm } from './team-navigation';
 import { useRevokeSheet } from './use-revoke-sheet';
+import { useTeamSegments } from './use-team-segments';
 
 export function TeamScreen() {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ segment?: string }>();
   const canManage = canManageTeam(useWorkspace().role);
-  const segments: Segment<TeamSegment>[] = [
-    { value: 'members', label: t('team.segments.members'), count: useMembers().data?.length },
-    { value: 'invites', label: t('team.segments.invites'), count: useWorkspaceInvites().data?.length },
-  ];
-  const requestedSegment = segments.find(({ value }) => value === params.segment)?.value;
-  const segment = canManage && requestedSegment ? requestedSegment : 'members';
   const { isWide } = useWindowLayout();
+  const { segments, requestedSegment } = useTeamSegments(isWide);
+  const segment = canManage ? requestedSegment : 'members';
   const showsBothLists = canManage && isWide;
   // Outside InviteList, which unmounts when the window narrows to the members segment.
   const { openRevokeSheet, revokeSheet } = useRevokeSheet();
@@ -49,8 +45,8 @@ export function TeamScreen() {
         )
       }
     >
-      {canManage && !isWide && (
-        <View style={styles.segments}>
+      {canManage && (
+        <View style={[styles.segments, isWide && styles.wideSegments]}>
           <SegmentedControl
             segments={segments}
             value={segment}
@@ -58,18 +54,22 @@ export function TeamScreen() {
           />
         </View>
       )}
-      <View style={styles.columns}>
-        {(showsBothLists || segment === 'members') && (
-          <TeamColumn title={showsBothLists ? t('team.segments.members') : undefined}>
-            <MemberList columnCount={isWide && !canManage ? 2 : 1} />
-          </TeamColumn>
-        )}
-        {(showsBothLists || segment === 'invites') && (
-          <TeamColumn title={showsBothLists ? t('team.segments.invites') : undefined}>
-            <InviteList onRevoke={openRevokeSheet} />
-          </TeamColumn>
-        )}
-      </View>
+      {segment === 'activity' ? (
+        <ActivityList />
+      ) : (
+        <View style={styles.columns}>
+          {segment === 'members' && (
+            <TeamColumn title={showsBothLists ? t('team.segments.members') : undefined}>
+              <MemberList columnCount={isWide && !canManage ? 2 : 1} />
+            </TeamColumn>
+          )}
+          {(showsBothLists || segment === 'invites') && (
+            <TeamColumn title={showsBothLists ? t('team.segments.invites') : undefined}>
+              <InviteList onRevoke={openRevokeSheet} />
+            </TeamColumn>
+          )}
+        </View>
+      )}
       {revokeSheet}
     </Screen>
   );
@@ -78,4 +78,5 @@ export function TeamScreen() {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   segments: { paddingTop: spacing.xs, paddingBottom: spacing.md, paddingHorizontal: spacing.lg },
+  wideSegments: { alignSelf: 'center', width: '100%', maxWidth: sizes.authMaxWidth },
 });

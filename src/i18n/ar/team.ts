@@ -1,6 +1,6 @@
 export const team = {
   title: 'فريق العمل',
-  segments: { members: 'الأعضاء', invites: 'الدعوات' },
+  segments: { members: 'الأعضاء', invites: 'الدعوات', people: 'الأشخاص' },
   statistics: { managers: 'المديرون', staff: 'الموظفون', invites: 'دعوات معلّقة' },
   you: 'أنت',
   allBranches: 'كل الفروع',

@@ -1,6 +1,6 @@
 export const team = {
   title: 'Team',
-  segments: { members: 'Members', invites: 'Invites' },
+  segments: { members: 'Members', invites: 'Invites', people: 'People' },
   statistics: { managers: 'Managers', staff: 'Staff', invites: 'Invites waiting' },
   you: 'You',
   allBranches: 'All branches',

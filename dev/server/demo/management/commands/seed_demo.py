@@ -6,6 +6,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import User
+from demo.activity import create_activity
 from demo.catalog import create_menu, switch_off_demo_option
 from demo.order_planner import FIRST_BRANCH_ORDERS, OTHER_BRANCH_ORDERS, OrderPlanner
 from demo.order_writer import create_orders
@@ -35,6 +36,10 @@ class Command(BaseCommand):
             product=workspace.products.get(name_en=UNAVAILABLE_PRODUCT_NAME), branch=branches[0]
         )
         switch_off_demo_option(branches[0])
+        manager, staff = (
+            User.objects.get(email=ACCOUNTS_BY_ROLE[role]["email"]) for role in (Role.MANAGER, Role.STAFF)
+        )
+        create_activity(workspace, branches, manager=manager, staff=staff)
 
         now = timezone.now()
         for index, (branch, daily_order_count) in enumerate(zip(branches, DAILY_ORDER_COUNTS, strict=True)):
