@@ -1,8 +1,9 @@
 import re
 from decimal import Decimal
 from enum import StrEnum
+from typing import cast
 
-from menu.models import Product
+from menu.models import Category, Product
 from menu_files.text import build_match_key
 
 
@@ -72,10 +73,10 @@ def find_column(header: str) -> Column | None:
 
 
 def get_product_values(product: Product) -> dict[Column, Value]:
-    """Return every column in file order. `product` must not be deleted."""
-    assert product.category is not None
+    """Return every column in file order. `product` must not be deleted, which guarantees its category."""
+    category = cast("Category", product.category)
     values: dict[Column, Value] = {
-        Column.CATEGORY_EN: product.category.name_en,
-        Column.CATEGORY_AR: product.category.name_ar,
+        Column.CATEGORY_EN: category.name_en,
+        Column.CATEGORY_AR: category.name_ar,
     }
     return values | {column: getattr(product, attribute) for column, attribute in PRODUCT_ATTRIBUTES.items()}

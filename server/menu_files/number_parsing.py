@@ -12,7 +12,7 @@ _AMBIGUOUS_NUMBER = re.compile(r"([1-9][0-9]{0,2})[.,]([0-9]{3})")
 _PLAIN_NUMBER = re.compile(r"(?P<whole>-?[0-9]+)(?:[.,](?P<fraction>[0-9]+))?")
 # Thousands separators are all alike, and differ from the decimal separator.
 _GROUPED_NUMBER = re.compile(
-    r"(?P<whole>-?[1-9][0-9]{0,2}(?P<separator>[., '’٬])[0-9]{3}(?:(?P=separator)[0-9]{3})*)"
+    r"(?P<whole>-?[1-9][0-9]{0,2}(?P<separator>[., '٬])[0-9]{3}(?:(?P=separator)[0-9]{3})*)"
     r"(?:(?!(?P=separator))[.,](?P<fraction>[0-9]+))?"
 )
 
