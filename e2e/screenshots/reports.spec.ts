@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { DAY_MS } from '@/src/lib/duration';
 import { getQatarDate } from '@/src/lib/qatar-time';
 
+import { callApi } from '../fixtures/api-requests';
 import { describeInEachLanguage, test } from '../fixtures/screenshot-test';
 import { VIEWPORTS } from '../harness/viewports';
 import { openBranchPicker, waitForLiveStream } from '../steps/orders';
@@ -23,6 +24,10 @@ describeInEachLanguage(() => {
     await waitForLiveStream(app);
     await capture('reports-takings');
 
+    await callApi('PATCH', `/branches/${restaurant.branches[0].id}`, {
+      token: restaurant.owner.token,
+      body: { pickupPaused: true },
+    });
     await app.page.route('**/orders/stream*', (route) => route.abort());
     await app.page.reload();
     await expect(app.getText(app.t('orders.stream.reconnecting'))).toBeVisible();
@@ -39,7 +44,7 @@ describeInEachLanguage(() => {
     await capture('reports-week');
 
     await selectPeriod(app, 'month');
-    await getChart(app, app.t('reports.hours.title')).scrollIntoViewIfNeeded();
+    await app.getText(app.t('reports.chart.day')).evaluate((title) => title.scrollIntoView());
     await capture('reports-month');
 
     await selectPeriod(app, 'custom');

@@ -1,5 +1,5 @@
 import type { DateRange } from '@/src/api/reports';
-import { formatDate } from '@/src/i18n/format-date';
+import { formatDate, formatDateWithYear, formatDayAndMonth } from '@/src/i18n/format-date';
 import { formatDuration } from '@/src/i18n/format-duration';
 import { i18n } from '@/src/i18n/i18n';
 import { getServerTime } from '@/src/lib/server-clock';
@@ -11,7 +11,9 @@ const MAX_PRECISE_SECONDS = 10 * SECONDS_PER_MINUTE;
 export function formatDateRange({ from, to }: DateRange): string {
   const nowMs = getServerTime();
   if (from === to) return formatDate(from, nowMs);
-  return i18n.t('reports.range', { from: formatDate(from, nowMs), to: formatDate(to, nowMs) });
+  const isWithinOneYear = from.slice(0, 4) === to.slice(0, 4);
+  if (isWithinOneYear) return i18n.t('reports.range', { from: formatDayAndMonth(from), to: formatDate(to, nowMs) });
+  return i18n.t('reports.range', { from: formatDateWithYear(from), to: formatDateWithYear(to) });
 }
 
 export function formatInteger(value: number): string {

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SalesReport } from '@/src/api/schema';
 import { FormCard } from '@/src/components/form-card';
-import { formatDate } from '@/src/i18n/format-date';
+import { formatDayAndMonth } from '@/src/i18n/format-date';
 import { formatMoney } from '@/src/lib/money';
-import { getServerTime } from '@/src/lib/server-clock';
 
 import { BarChart } from './bar-chart';
 import { formatDateRange } from './format-report';
@@ -17,7 +16,7 @@ const TICK_POSITIONS = [1 / 6, 3 / 6, 5 / 6];
 function getTick(date: string, index: number, barCount: number): string | undefined {
   if (barCount <= MAX_FULLY_LABELLED_BAR_COUNT) return String(new Date(date).getUTCDate());
   const hasTick = TICK_POSITIONS.some((position) => Math.floor(position * barCount) === index);
-  return hasTick ? formatDate(date, getServerTime()) : undefined;
+  return hasTick ? formatDayAndMonth(date) : undefined;
 }
 
 export function SalesChartCard({ days }: Pick<SalesReport, 'days'>) {

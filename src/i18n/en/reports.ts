@@ -33,7 +33,7 @@ export const reports = {
     minutesAndSeconds: '{{minutes}} min {{seconds}} s',
     unknown: 'No data',
   },
-  empty: { title: 'No sales in this period', detail: 'An order counts here once the customer picks it up.' },
+  empty: { title: 'No sales in this period', detail: 'Orders count here after their pickup.' },
   export: {
     title: 'Orders as a spreadsheet',
     description: 'The orders of this period in a CSV file that opens in Excel',

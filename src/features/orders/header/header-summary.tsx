@@ -7,7 +7,7 @@ import { useWorkspace } from '@/src/api/workspaces';
 import { Text } from '@/src/components/text';
 import { canViewSales } from '@/src/lib/roles';
 import { colors } from '@/src/theme/colors';
-import { sizes, spacing } from '@/src/theme/spacing';
+import { sizes } from '@/src/theme/spacing';
 
 import { IntakeControl } from '../intake/intake-control';
 import { StreamIndicator } from './stream-indicator';
@@ -35,6 +35,6 @@ export function HeaderSummary({ branch, scope }: { branch: Branch | undefined; s
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  summary: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 6 },
   todayCount: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/src/components/icon';
 import { Text } from '@/src/components/text';
+import { useLanguage } from '@/src/i18n/use-language';
 import { useIsOnline } from '@/src/lib/use-is-online';
 import { useStreamStore } from '@/src/stores/stream-store';
 import { colors } from '@/src/theme/colors';
@@ -11,6 +12,7 @@ import { MAX_COMPACT_FONT_SCALE } from '@/src/theme/typography';
 
 export function StreamIndicator() {
   const { t } = useTranslation();
+  const language = useLanguage();
   const status = useStreamStore((stream) => stream.status);
   // The offline bar already explains the missing connection.
   if (!useIsOnline()) return null;
@@ -24,7 +26,7 @@ export function StreamIndicator() {
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         numberOfLines={2}
         adjustsFontSizeToFit
-        style={styles.label}
+        style={language === 'ar' && styles.wrappedLabel}
       >
         {t(`orders.stream.${status}`)}
       </Text>
@@ -35,5 +37,5 @@ export function StreamIndicator() {
 const styles = StyleSheet.create({
   indicator: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   // The longest Arabic status wraps, which leaves room for today's sales at 360 points.
-  label: { maxWidth: 80 },
+  wrappedLabel: { maxWidth: 60 },
 });
