@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -12,7 +13,7 @@ from workspaces.models import IS_WORKSPACE_WIDE, ActivityBranch, ActivityEntry, 
 
 
 class ActivityPage(NamedTuple):
-    entries: list[ActivityEntry]
+    entries: Sequence[ActivityEntry]
     next_cursor: UUID | None
 
 
