@@ -58,6 +58,24 @@ describeInEachLanguage(() => {
     await capture('import-no-changes');
   });
 
+  test('a lost response', async ({ app, restaurant, capture }) => {
+    await app.open({ account: restaurant.owner, path: '/menu-import' });
+    await chooseFile(app, buildCsv(generateMenuRows(4)));
+    await expect(app.getButton(app.t('spreadsheet.apply'))).toBeEnabled();
+    await app.page.route(IMPORT_ROUTE, async (route) => {
+      await route.fetch();
+      await route.fulfill({ status: 504 });
+    });
+    await app.getButton(app.t('spreadsheet.apply')).click();
+    await expect(app.getText(app.t('spreadsheet.outcomeUnknown'))).toBeVisible();
+    await capture('import-outcome-unknown');
+
+    await app.page.unroute(IMPORT_ROUTE);
+    await app.getButton(app.t('common.retry')).click();
+    await expect(app.getText(app.t('spreadsheet.appliedLate.title'))).toBeVisible();
+    await capture('import-applied-late');
+  });
+
   test('refused files', async ({ app, restaurant, capture }) => {
     await app.open({ account: restaurant.owner, path: '/menu-import' });
     await chooseFile(app, BINARY_FILE);

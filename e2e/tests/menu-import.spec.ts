@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import { callApi } from '../fixtures/api-requests';
 import { test } from '../fixtures/test';
 import { getMenuRow, listProducts } from '../steps/menu';
 import { APPLY_ROUTE, buildCsv, chooseFile, downloadFile, generateMenuRows } from '../steps/menu-import';
@@ -38,6 +39,9 @@ test('an import whose response is lost is reported as saved', async ({ app, rest
 });
 
 test('a preview of 2,000 rows scrolls to its end with few rows mounted', async ({ app, restaurant }) => {
+  // A menu holds at most 2,000 products.
+  for (const { id } of restaurant.products)
+    await callApi('DELETE', `/products/${id}`, { token: restaurant.owner.token });
   await app.open({ account: restaurant.owner, path: '/menu-import' });
   await chooseFile(app, buildCsv(generateMenuRows(2000)));
   await app.getText('Machboos corner').first().hover();

@@ -76,7 +76,9 @@ export function MenuScreen() {
             <View style={styles.search}>
               <SearchField value={searchInput} onChangeText={setSearchInput} placeholder={t('menu.search')} />
             </View>
-            {canEdit && <RoundButton icon="swap-vertical" label={t('spreadsheet.title')} onPress={openMenuImport} />}
+            {canEdit && (
+              <RoundButton icon="document-text-outline" label={t('spreadsheet.title')} onPress={openMenuImport} />
+            )}
           </View>
           <CategoryChips categories={categories} selectedId={categoryId} canEdit={canEdit} />
         </View>

@@ -27,7 +27,7 @@ export const spreadsheet = {
   pickFailed: 'تعذّر فتح الملف. احفظه على هذا الجهاز وحاول مرة أخرى',
   refused: 'لا يمكن استيراد هذا الملف',
   tooLarge: 'حجمه أكبر من 2 ميغابايت. احذف منه الصور والأوراق الأخرى، أو احفظه بصيغة CSV.',
-  interrupted: 'لم تتغير قائمتك. أعد المحاولة لفحص الملف.',
+  interrupted: 'لم يُفحص الملف، ولم تتغير قائمتك.',
   outcomeUnknown: 'ربما حُفظت التغييرات. أعد المحاولة لمقارنة الملف بقائمتك.',
   notApplied: 'لم تُحفظ هذه التغييرات بعد',
   errorCount_zero: 'لا أخطاء',
@@ -57,7 +57,6 @@ export const spreadsheet = {
   emptyValue: 'فارغ',
   noLimit: 'بلا حد',
   columnsRead: 'الأعمدة المقروءة: {{columns}}',
-  listSeparator: '، ',
   columns: {
     category_en: 'الفئة بالإنجليزية',
     category_ar: 'الفئة بالعربية',

@@ -33,7 +33,7 @@ export const spreadsheet = {
   pickFailed: 'The file could not be opened. Save it on this device and try again',
   refused: 'This file cannot be imported',
   tooLarge: 'It is larger than 2 MB. Remove pictures and other sheets from it, or save it as CSV.',
-  interrupted: 'Your menu has not changed. Try again to check the file.',
+  interrupted: 'The file was not checked, and your menu has not changed.',
   outcomeUnknown: 'The changes may have been saved. Try again to compare the file with your menu.',
   notApplied: 'These changes are not saved yet',
   errorCount_one: '{{count}} error to fix',
@@ -59,7 +59,6 @@ export const spreadsheet = {
   emptyValue: 'Empty',
   noLimit: 'No limit',
   columnsRead: 'Columns read: {{columns}}',
-  listSeparator: ', ',
   columns: {
     category_en: 'Category in English',
     category_ar: 'Category in Arabic',
