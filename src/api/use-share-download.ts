@@ -44,7 +44,7 @@ export async function shareDownload(api: ApiClient, fileSharer: FileSharer, down
   }
 }
 
-/** Returns a function that downloads a file and opens the share sheet. It rejects as any other request does. */
+/** The function downloads a file and opens the share sheet. Rejects with `ApiError` or `TransportError`. */
 export function useShareDownload(): (download: DownloadRequest) => Promise<void> {
   const api = useApi();
   const { fileSharer } = useServices();

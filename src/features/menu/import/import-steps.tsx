@@ -33,7 +33,7 @@ export function ImportSteps() {
       return (
         <Screen
           {...header}
-          footer={<Button {...choose} icon="folder-open-outline" label={t('spreadsheet.chooseFile')} />}
+          footer={<Button {...choose} icon="document-attach-outline" label={t('spreadsheet.chooseFile')} />}
         >
           <ImportStart />
         </Screen>
@@ -49,7 +49,7 @@ export function ImportSteps() {
       return (
         <Screen
           {...header}
-          footer={<Button {...choose} icon="folder-open-outline" label={t('spreadsheet.chooseAnotherFile')} />}
+          footer={<Button {...choose} icon="document-attach-outline" label={t('spreadsheet.chooseAnotherFile')} />}
         >
           <FileCard name={state.document.name} status={t('spreadsheet.status.notImported')} />
           <Banner tone="error" title={t('spreadsheet.refused')} detail={state.message} />
