@@ -63,14 +63,15 @@ def _create_products(membership: Membership, products: list[Product]) -> None:
 
 def _update_products(entries: list[ChangedProduct]) -> list[PriceChange]:
     """Works on copies, because the response names each product as the preview did."""
-    price_changes = []
+    products, price_changes = [], []
     for entry in entries:
         product = copy(entry.product)
         apply_changes(product, {PRODUCT_ATTRIBUTES[change.column]: change.new_value for change in entry.changes})
+        products.append(product)
         price_changes.append(PriceChange(product, entry.product.price_qar, product.price_qar))
     # An upsert, because `bulk_update` builds a CASE branch for every field of every row.
     Product.objects.bulk_create(
-        [change.product for change in price_changes],
+        products,
         update_conflicts=True,
         unique_fields=["id"],
         update_fields=list(PRODUCT_ATTRIBUTES.values()),

@@ -73,7 +73,7 @@ def _read_visible_sheets(content: bytes) -> dict[str, list[SourceRow]]:
 def _iterate_rows(sheet: Any) -> Iterator[Any]:
     # Some programs declare a smaller range than they fill, and openpyxl would drop the rest.
     sheet.reset_dimensions()
-    return iter(sheet.iter_rows())
+    yield from sheet.iter_rows()
 
 
 def _read_cell(result: Any, formula: Any) -> Cell:
