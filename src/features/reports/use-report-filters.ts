@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useBranches, useSelectedBranch } from '@/src/api/branches';
+import type { DateRange } from '@/src/api/reports';
 import { useQatarDate } from '@/src/lib/use-qatar-date';
 import { useSelectionStore } from '@/src/stores/selection-store';
 
@@ -16,7 +17,8 @@ export function useReportFilters() {
   const [branchChoice, setBranchChoice] = useState<{ branchId?: string } | null>(null);
   const { branchId } = branchChoice ?? { branchId: isAllBranches ? undefined : ordersBranchId };
   const [period, setPeriod] = useState<Period>('today');
-  const [customRange, setCustomRange] = useState(() => getPresetRange('month', today));
+  const [chosenRange, setCustomRange] = useState<DateRange>();
+  const customRange = chosenRange ?? getPresetRange('month', today);
 
   return {
     today,
