@@ -2851,7 +2851,7 @@ components:
           type: string
           format: uuid
         kind:
-          $ref: '#/components/schemas/Kind'
+          $ref: '#/components/schemas/ActivityKind'
         createdAt:
           type: string
           format: date-time
@@ -2928,6 +2928,28 @@ components:
       - role
       - until
       - weekdays
+    ActivityKind:
+      enum:
+      - price_changed
+      - made_available
+      - made_unavailable
+      - hours_changed
+      - hours_overrides_changed
+      - paused
+      - resumed
+      - busy_started
+      - busy_ended
+      - invite_sent
+      - invite_revoked
+      - invite_declined
+      - member_joined
+      - member_left
+      - member_removed
+      - member_assigned
+      - member_unassigned
+      - role_changed
+      - ownership_transferred
+      type: string
     ActivityPage:
       type: object
       properties:
@@ -3542,28 +3564,6 @@ components:
       - logoUrl
       - nameAr
       - nameEn
-    Kind:
-      enum:
-      - price_changed
-      - made_available
-      - made_unavailable
-      - hours_changed
-      - hours_overrides_changed
-      - paused
-      - resumed
-      - busy_started
-      - busy_ended
-      - invite_sent
-      - invite_revoked
-      - invite_declined
-      - member_joined
-      - member_left
-      - member_removed
-      - member_assigned
-      - member_unassigned
-      - role_changed
-      - ownership_transferred
-      type: string
     Locale:
       enum:
       - en

@@ -1,4 +1,5 @@
 import os
+from datetime import timedelta
 
 from celery import Celery
 
@@ -9,3 +10,13 @@ app = Celery("tafaddal")
 app.set_default()
 app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
+app.conf.beat_schedule = {
+    "send-due-mail": {"task": "mail.tasks.send_due_mail", "schedule": timedelta(seconds=30)},
+    "escalate-unanswered-orders": {
+        "task": "orders.tasks.escalate_unanswered_orders",
+        "schedule": timedelta(seconds=15),
+    },
+    "clear-old-mail": {"task": "mail.tasks.clear_old_mail", "schedule": timedelta(hours=1)},
+    "clear-expired-codes": {"task": "accounts.tasks.clear_expired_codes", "schedule": timedelta(hours=1)},
+    "clear-expired-sessions": {"task": "accounts.tasks.clear_expired_sessions", "schedule": timedelta(hours=1)},
+}

@@ -7,12 +7,16 @@ from urllib.parse import urlsplit
 
 import environ
 
+from config.log_config import LOG_CONFIG
+
 env = environ.Env()
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
 SECRET_KEY: str = env.str("SECRET_KEY")
 MARKETPLACE_API_KEY: str = env.str("MARKETPLACE_API_KEY")
+MARKETPLACE_WEBHOOK_URL: str = env.str("MARKETPLACE_WEBHOOK_URL", default="")
+MARKETPLACE_WEBHOOK_SECRET: str = env.str("MARKETPLACE_WEBHOOK_SECRET") if MARKETPLACE_WEBHOOK_URL else ""
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="tafaddal")
@@ -33,6 +37,7 @@ INSTALLED_APPS = [
     "team",
     "menu",
     "menu_files",
+    "webhooks",
     "orders",
     "reports",
     "closure",
@@ -128,6 +133,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_SUFFIX": "",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
+        "ActivityKind": "workspaces.models.ActivityKind",
         "BranchOpenState": "workspaces.hours.BranchOpenState",
         "BusyExtraMinutes": "workspaces.models.BusyExtraMinutes",
         "DelayMinutes": "orders.models.DelayMinutes",
@@ -164,23 +170,5 @@ CHANNEL_LAYERS = {
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:", "socket_connect_timeout": 2}
 CELERY_TASK_IGNORE_RESULT = True
-CELERY_BEAT_SCHEDULE = {
-    "send-due-mail": {"task": "mail.tasks.send_due_mail", "schedule": timedelta(seconds=30)},
-    "escalate-unanswered-orders": {
-        "task": "orders.tasks.escalate_unanswered_orders",
-        "schedule": timedelta(seconds=15),
-    },
-    "clear-old-mail": {"task": "mail.tasks.clear_old_mail", "schedule": timedelta(hours=1)},
-    "clear-expired-codes": {"task": "accounts.tasks.clear_expired_codes", "schedule": timedelta(hours=1)},
-    "clear-expired-sessions": {"task": "accounts.tasks.clear_expired_sessions", "schedule": timedelta(hours=1)},
-}
 
-LOGGING: dict[str, Any] = {
-    "version": 1,
-    "disable_existing_loggers": False,
-    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
-    "root": {"handlers": ["console"], "level": "WARNING"},
-    # The access log already records 4xx responses.
-    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
-}
+LOGGING = LOG_CONFIG

@@ -19,6 +19,9 @@ interface RenderAppOptions extends FakeDeviceOptions {
   language?: Language;
 }
 
+// The clock stops before a test builds its data, so that relative instants do not depend on the machine's speed.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
+
 /** Advances the fake clock, and then lets the requests and renders that it triggered finish. */
 export async function advanceTime(durationMs = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -27,7 +30,6 @@ export async function advanceTime(durationMs = 0): Promise<void> {
 
 /** Starts the whole app on fake timers at `path`, signed in unless `token` is null. Install a fake API first. */
 export async function renderApp({ path = '/', language, ...deviceOptions }: RenderAppOptions = {}) {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   if (language) await saveLanguage(language);
   const device = createFakeDevice({ token: buildToken(), isRtl: language === 'ar', ...deviceOptions });
   render(<AppRoot services={device.services} context={requireContext(resolve('app'))} location={path} />);

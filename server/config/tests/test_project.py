@@ -36,7 +36,7 @@ def test_no_migration_is_missing(capsys):
 def test_every_scheduled_task_is_registered():
     celery_app.loader.import_default_modules()
 
-    assert {entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()} <= set(celery_app.tasks)
+    assert {entry["task"] for entry in celery_app.conf.beat_schedule.values()} <= set(celery_app.tasks)
 
 
 @pytest.mark.parametrize("missing_name", REQUIRED_VARIABLES)

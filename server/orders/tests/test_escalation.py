@@ -2,8 +2,8 @@ import re
 from datetime import timedelta
 
 import pytest
-from django.conf import settings
 
+from config import celery_app
 from orders.tasks import escalate_unanswered_orders
 from orders.tests.factories import OrderFactory
 from orders.tests.requests import patch_status
@@ -34,7 +34,7 @@ def list_codes(message):
 
 
 def test_task_is_scheduled():
-    assert escalate_unanswered_orders.name in [entry["task"] for entry in settings.CELERY_BEAT_SCHEDULE.values()]
+    assert escalate_unanswered_orders.name in [entry["task"] for entry in celery_app.conf.beat_schedule.values()]
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_count"), [(179, 0), (180, 1)])
