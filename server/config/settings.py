@@ -67,12 +67,19 @@ SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60 if SECURE_SSL_REDIRECT else 0
 
 DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-# One connection for each request thread, and one for the thread that authorizes streams.
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": REQUEST_THREAD_COUNT + 1,
-    "timeout": 5,
-}
+# The wait for a connection after which a request gets a 503.
+DATABASE_TIMEOUT_SECONDS = 2
+DATABASES["default"].setdefault("OPTIONS", {}).update(
+    connect_timeout=DATABASE_TIMEOUT_SECONDS,
+    pool={
+        "min_size": 1,
+        # One connection for each request thread, and one for the thread that authorizes streams.
+        "max_size": REQUEST_THREAD_COUNT + 1,
+        "timeout": DATABASE_TIMEOUT_SECONDS,
+        # Ends the pool's exponential backoff early. The next request then starts a new attempt without delay.
+        "reconnect_timeout": DATABASE_TIMEOUT_SECONDS,
+    },
+)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 MEDIA_ROOT: str = env.str("MEDIA_ROOT")
