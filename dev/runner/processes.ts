@@ -17,6 +17,6 @@ export function defineApi(application: string, options: string, env: ServerEnvir
 }
 
 export function defineCelery(schedulePath: string, env: ServerEnvironment): ConcurrentlyCommandInput {
-  const command = `celery --quiet -A config worker --beat --pool solo --schedule "${schedulePath}"`;
+  const command = `celery --quiet -A config worker --beat --schedule "${schedulePath}"`;
   return { name: 'celery', command, cwd: SERVER_DIRECTORY, env };
 }

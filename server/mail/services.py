@@ -7,14 +7,13 @@ from django.core.mail import send_mail
 from django.db import transaction
 from django.utils import timezone
 
+from common.outbox import lock_due_messages
 from mail.content import MailContent
 from mail.models import Mail
 from mail.rendering import render_mail
 
 logger = logging.getLogger(__name__)
 
-RETRY_DELAY_STEP = timedelta(seconds=30)
-MAX_RETRY_DELAY = timedelta(minutes=10)
 RETENTION = timedelta(days=7)
 
 # Publishing blocks while the broker is unreachable, so it stays off the request's thread.
@@ -31,18 +30,16 @@ def queue_mail(*, recipient: str, language: str, content: MailContent) -> None:
 @transaction.atomic
 def send_next_mail() -> bool:
     """Attempt the mail that has been due longest, and return False if none is due."""
-    due_mail = Mail.objects.filter(sent_at=None, next_attempt_at__lte=timezone.now()).order_by("next_attempt_at")
-    # The row lock is held while sending, so concurrent workers never take the same mail.
-    mail = due_mail.select_for_update(skip_locked=True).first()
-    if mail is None:
+    due_mail = lock_due_messages(Mail.objects.filter(sent_at=None), limit=1)
+    if not due_mail:
         return False
-    mail.attempt_count += 1
+    mail = due_mail[0]
     try:
         send_mail(mail.subject, mail.text, from_email=None, recipient_list=[mail.recipient], html_message=mail.html)
     except Exception as error:  # noqa: BLE001
         # Whatever the cause, one failing mail must not block those behind it.
+        mail.schedule_retry()
         logger.warning("Attempt %d to send mail %s failed: %s", mail.attempt_count, mail.id, type(error).__name__)
-        mail.next_attempt_at = timezone.now() + min(RETRY_DELAY_STEP * mail.attempt_count, MAX_RETRY_DELAY)
     else:
         mail.sent_at = timezone.now()
         mail.text = mail.html = ""
