@@ -1720,6 +1720,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ErrorBody'
+  /ready:
+    get:
+      operationId: getReadiness
+      description: 'Report that the process can query PostgreSQL, or answer 503. Redis
+        is not checked: REST works without it.'
+      tags:
+      - ready
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was refused; `code` gives the reason.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
+        5XX:
+          description: The server failed or is unavailable.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ErrorBody'
   /variant-groups/{id}:
     get:
       operationId: getVariantGroup

@@ -1,3 +1,3 @@
 from testing.permissions import PermissionRow, allow_anyone
 
-ROWS = [PermissionRow("GET", "/health", allow_anyone(204))]
+ROWS = [PermissionRow("GET", "/health", allow_anyone(204)), PermissionRow("GET", "/ready", allow_anyone(204))]
