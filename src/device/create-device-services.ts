@@ -21,10 +21,11 @@ import { wakeLock } from './wake-lock';
 export function createDeviceServices(): Services {
   const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
   if (typeof apiUrl !== 'string') throw new Error('extra.apiUrl is missing from the app config; set API_URL');
+  const crashReporter = createCrashReporter();
   return {
     apiUrl,
     tokenStore,
-    crashReporter: createCrashReporter(),
+    crashReporter,
     networkMonitor: createNetworkMonitor(apiUrl),
     layoutDirection,
     qrScanner,
@@ -33,7 +34,7 @@ export function createDeviceServices(): Services {
     mapPicker,
     location: locationService,
     systemUi,
-    alarmSound: createAlarmSound(),
+    alarmSound: createAlarmSound(crashReporter.recordError),
     wakeLock,
     printer,
     documentPicker,
