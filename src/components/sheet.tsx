@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,13 +11,14 @@ import { shadows } from '@/src/theme/shadows';
 import { radii, sizes, spacing } from '@/src/theme/spacing';
 
 import { RoundButton } from './round-button';
+import { registerMountedSheet } from './sheet-store';
 import { Text } from './text';
 import { ToastHost } from './toast-host';
 import { useSheetMotion } from './use-sheet-motion';
 
 const CARD_INSET = 10;
 
-interface SheetProps {
+export interface SheetProps {
   isVisible: boolean;
   /** Called by the close button, the backdrop, a downward drag and the system's back action. */
   onClose(): void;
@@ -32,6 +33,7 @@ export function Sheet({ isVisible, onClose, title, subtitle, children, footer }:
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { isMounted, dragGesture, backdropStyle, cardStyle } = useSheetMotion(isVisible, onClose);
+  useEffect(() => (isMounted ? registerMountedSheet() : undefined), [isMounted]);
 
   if (!isMounted) return null;
   // A modal is a separate native window, so it needs its own gesture root and toast host.
