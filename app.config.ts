@@ -23,6 +23,15 @@ function getAndroidMapsKey(): string | undefined {
   return key;
 }
 
+/** Both stores refuse an upload whose build number was used before. */
+function getBuildNumber(): number {
+  const buildNumber = process.env.BUILD_NUMBER ?? '1';
+  if (!/^[1-9]\d*$/.test(buildNumber)) {
+    throw new Error(`BUILD_NUMBER must be a positive integer, got ${JSON.stringify(buildNumber)}`);
+  }
+  return Number(buildNumber);
+}
+
 /** The Firebase plugins fail prebuild without the service files of both platforms. */
 function getFirebasePlugins(): string[] {
   const hasAndroidFile = Boolean(process.env.GOOGLE_SERVICES_JSON);
@@ -44,6 +53,7 @@ export default function createConfig(): ExpoConfig {
     locales: { en: './assets/locales/en.json', ar: './assets/locales/ar.json' },
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(getBuildNumber()),
       supportsTablet: true,
       // An iPad ignores the orientation lock while it allows split view.
       requireFullScreen: true,
@@ -52,6 +62,7 @@ export default function createConfig(): ExpoConfig {
     },
     android: {
       package: APPLICATION_ID,
+      versionCode: getBuildNumber(),
       // The cached orders contain customer names.
       allowBackup: false,
       adaptiveIcon: {
@@ -95,7 +106,8 @@ export default function createConfig(): ExpoConfig {
           locationWhenInUsePermission: englishLocale.ios.NSLocationWhenInUseUsageDescription,
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // App Store Connect refuses a build without this string, because expo-location links Core Motion.
+          motionUsagePermission: englishLocale.ios.NSMotionUsageDescription,
         },
       ],
       ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],

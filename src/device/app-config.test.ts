@@ -60,6 +60,27 @@ test('declares neither the microphone nor background audio', () => {
   ]);
 });
 
+test('declares the motion purpose string that App Store Connect requires', () => {
+  setEnvironment({});
+
+  expect(createConfig().plugins).toContainEqual([
+    'expo-location',
+    expect.objectContaining({ motionUsagePermission: expect.any(String) }),
+  ]);
+});
+
+test('passes BUILD_NUMBER to both platforms', () => {
+  setEnvironment({ BUILD_NUMBER: '42' });
+
+  expect(createConfig()).toMatchObject({ ios: { buildNumber: '42' }, android: { versionCode: 42 } });
+});
+
+test.each(['', '0', '1.2', 'next'])('refuses BUILD_NUMBER %p', (buildNumber) => {
+  setEnvironment({ BUILD_NUMBER: buildNumber });
+
+  expect(createConfig).toThrow('BUILD_NUMBER must be a positive integer');
+});
+
 test('omits the Firebase plugins without service files', () => {
   setEnvironment({});
 
