@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderComponent } from '@/src/testing/render-component';
+import { timings } from '@/src/theme/motion';
 
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -13,6 +14,8 @@ function RejectSheet({ isVisible = true, onClose = jest.fn() }) {
     </Sheet>
   );
 }
+
+beforeEach(() => jest.useFakeTimers());
 
 function dragDown(translationY: number) {
   act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY: 0 }, { translationY }]));
@@ -59,5 +62,7 @@ test('the content unmounts after the closing animation', async () => {
 
   screen.rerender(<RejectSheet isVisible={false} />);
 
-  await waitFor(() => expect(screen.queryAllByText('Reason', { includeHiddenElements: true })).toHaveLength(0));
+  await act(() => jest.advanceTimersByTimeAsync(2 * timings.sheetClose.duration));
+
+  expect(screen.queryAllByText('Reason', { includeHiddenElements: true })).toHaveLength(0);
 });

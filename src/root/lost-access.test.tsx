@@ -28,6 +28,7 @@ test('a removed member is told why the restaurant is gone', async () => {
   data.workspaces = [];
 
   await sendStreamEvent('ready');
+  await advanceTime(1000);
 
   expect(screen.getByText(/You no longer have access to .Dhow Kitchen/)).toBeOnTheScreen();
 });

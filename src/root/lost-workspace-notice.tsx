@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { deleteWorkspaceCache } from '@/src/api/lost-access';
 import { useWorkspaces } from '@/src/api/workspaces';
 import { Button } from '@/src/components/button';
-import { Sheet } from '@/src/components/sheet';
+import { DeferredSheet } from '@/src/components/deferred-sheet';
 import { Text } from '@/src/components/text';
 import { useLanguage } from '@/src/i18n/use-language';
 import { isolateText } from '@/src/lib/bidi';
@@ -28,13 +28,13 @@ export function LostWorkspaceNotice() {
   });
 
   return (
-    <Sheet
+    <DeferredSheet
       isVisible={notice.isVisible}
       onClose={closeNotice}
       title={t('common.accessRemoved.title', { name: isolateText(notice.name) })}
       footer={<Button label={t('common.ok')} onPress={closeNotice} />}
     >
       <Text>{t('common.accessRemoved.detail')}</Text>
-    </Sheet>
+    </DeferredSheet>
   );
 }

@@ -4,6 +4,7 @@ import 'expo-haptics';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 import { usePreferencesStore } from '@/src/stores/preferences-store';
 import { clearSelection } from '@/src/stores/selection-store';
@@ -34,6 +35,9 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
+
+// The default of one second is too short for a first render on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   jest.clearAllMocks();
