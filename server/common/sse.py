@@ -4,10 +4,13 @@ import asyncio
 import logging
 import random
 from contextlib import suppress
+from functools import cache
 from typing import Any
 
 from channels.consumer import AsyncConsumer, get_handler_name
 from channels.exceptions import StopConsumer
+from channels.layers import get_channel_layer
+from channels.utils import await_many_dispatch
 from django.conf import settings
 from django.db import OperationalError
 from redis import RedisError
@@ -15,6 +18,7 @@ from redis import RedisError
 from common.asgi import send_error
 from common.errors import ApiError, ServiceUnavailableError
 from common.events import encode_event
+from common.stream_router import StreamRouter
 
 logger = logging.getLogger(__name__)
 
@@ -23,18 +27,23 @@ RESPONSE_HEADERS = [
     (b"cache-control", b"no-store"),
     (b"x-accel-buffering", b"no"),
 ]
+# A client that falls this far behind must reconnect and refetch.
+MAX_QUEUED_MESSAGE_COUNT = 1000
 
-_open_streams: set["EventStreamConsumer"] = set()
+
+@cache
+def _get_router() -> StreamRouter:
+    return StreamRouter(get_channel_layer())
 
 
 def close_all_streams() -> None:
-    for stream in _open_streams:
-        stream.close()
+    _get_router().close_streams()
 
 
 class EventStreamConsumer(AsyncConsumer):
     def __init__(self) -> None:
         self._groups: list[str] = []
+        self._messages: asyncio.Queue[dict[str, Any]] = asyncio.Queue(MAX_QUEUED_MESSAGE_COUNT)
         self._closing = asyncio.Event()
         self._keepalive_task: asyncio.Task[None] | None = None
         self._has_responded = False
@@ -44,29 +53,32 @@ class EventStreamConsumer(AsyncConsumer):
         raise NotImplementedError
 
     async def join_group(self, group: str) -> None:
-        await self.channel_layer.group_add(group, self.channel_name)
+        await _get_router().join_group(group, self.channel_name)
         self._groups.append(group)
+
+    def enqueue_message(self, message: dict[str, Any]) -> None:
+        try:
+            self._messages.put_nowait(message)
+        except asyncio.QueueFull:
+            self.close()
 
     def close(self) -> None:
         """Deliver nothing more, send `reconnect` and end the response."""
         self._closing.set()
 
     async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
-        _open_streams.add(self)
+        """Like the base method, except that the channel's messages come from the router."""
+        self.scope = scope
+        self.base_send = send
+        self.channel_name = await _get_router().add_stream(self)
         try:
-            await super().__call__(scope, receive, send)
-        except RedisError as error:
-            # Only one consumer observes the failure, but a restarted Redis has lost every subscription.
-            logger.warning("Closing all streams after a Redis failure: %s", error)
-            close_all_streams()
-            if not self._has_responded:
-                await send_error(scope, send, ServiceUnavailableError())
+            with suppress(StopConsumer):
+                await await_many_dispatch([receive, self._messages.get], self.dispatch)
         finally:
-            _open_streams.discard(self)
+            _get_router().remove_stream(self.channel_name, self._groups)
             self.close()
             if self._keepalive_task:
                 await self._keepalive_task
-            await self._leave_groups()
 
     async def dispatch(self, message: Any) -> None:
         # The base method switches to a thread for every message, to close database connections that no handler holds.
@@ -80,8 +92,8 @@ class EventStreamConsumer(AsyncConsumer):
         except ApiError as error:
             await send_error(self.scope, self.base_send, error)
             raise StopConsumer from error
-        except OperationalError as error:
-            logger.error("Database operation failed: %s", error)
+        except (OperationalError, RedisError) as error:
+            logger.error("Failed to open a stream: %r", error)
             await send_error(self.scope, self.base_send, ServiceUnavailableError())
             raise StopConsumer from error
         self._has_responded = True
@@ -113,9 +125,3 @@ class EventStreamConsumer(AsyncConsumer):
         # ASGI servers may raise OSError after a disconnect, which `http_disconnect` handles.
         with suppress(OSError):
             await self.send({"type": "http.response.body", "body": frame, "more_body": not is_last})
-
-    async def _leave_groups(self) -> None:
-        # A subscription that cannot be removed expires after the layer's `group_expiry`.
-        with suppress(RedisError):
-            for group in self._groups:
-                await self.channel_layer.group_discard(group, self.channel_name)
