@@ -56,6 +56,8 @@ async function startDevelopment(): Promise<void> {
   const host = isLan ? getLanHost() : LOOPBACK_HOST;
   const ports = await choosePorts();
   const env = {
+    MARKETPLACE_WEBHOOK_URL: `http://${LOOPBACK_HOST}:${ports.api}/simulator/webhooks`,
+    MARKETPLACE_WEBHOOK_SECRET: `whsec_${btoa('development-webhook-secret-01234')}`,
     ...SERVER_ENVIRONMENT,
     ...DEVELOPMENT_SETTINGS,
     PUBLIC_URL: `http://${host}:${ports.api}`,

@@ -10,12 +10,18 @@ from django.views.decorators.http import require_safe
 from demo.customers import FIRST_NAMES
 from orders.models import Order
 from simulator.catalog import list_branches
+from simulator.webhook_receiver import is_webhook_target
 
 
 @require_safe
 def render_page(request: HttpRequest) -> HttpResponse:
     # The page plays the marketplace, so it holds the development API key.
-    config = {"apiKey": settings.MARKETPLACE_API_KEY, "branches": list_branches(), "firstNames": FIRST_NAMES}
+    config = {
+        "apiKey": settings.MARKETPLACE_API_KEY,
+        "branches": list_branches(),
+        "firstNames": FIRST_NAMES,
+        "isWebhookTarget": is_webhook_target(),
+    }
     return render(request, "simulator/index.html", {"config": config})
 
 

@@ -1,4 +1,4 @@
-const POLL_INTERVAL_MS = 1500;
+const POLL_INTERVAL_MS = 1000;
 const REQUEST_TIMEOUT_MS = 15_000;
 const STATUS_LABELS = {
   new: 'New',
@@ -13,7 +13,7 @@ const STATUS_LABELS = {
 const OPEN_STATUSES = ['new', 'accepted', 'preparing', 'ready'];
 
 const getElement = (id) => document.getElementById(id);
-const { apiKey, branches, firstNames } = JSON.parse(getElement('config').textContent);
+const { apiKey, branches, firstNames, isWebhookTarget } = JSON.parse(getElement('config').textContent);
 const timeFormat = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short', timeZone: 'Asia/Qatar' });
 const dialog = document.querySelector('dialog');
 const ordersById = new Map();
@@ -199,15 +199,26 @@ function renderOrder(order) {
   card.querySelector('[data-action=cancel]').hidden = order.status !== 'new';
 }
 
+const fetchMarketplaceOrder = (id) => callMarketplace(`/orders/${id}`);
+
+/** Resolves to null until the order's first webhook has been verified. */
+async function fetchWebhookOrder(id) {
+  const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  const response = await fetch(`/simulator/orders/${id}/latest-webhook`, { signal });
+  if (!response.ok) throw new Error(`Reading the latest webhook of order ${id} returned HTTP ${response.status}`);
+  return response.json();
+}
+
 /** A failed read is skipped: the card keeps its last status, and the next poll reads it again. */
-async function refreshOrders(orderIds) {
-  const results = await Promise.allSettled(orderIds.map((id) => callMarketplace(`/orders/${id}`)));
-  results.filter((result) => result.status === 'fulfilled').forEach((result) => renderOrder(result.value));
+async function refreshOrders(orderIds, fetchOrder) {
+  const results = await Promise.allSettled(orderIds.map(fetchOrder));
+  results.filter((result) => result.value).forEach((result) => renderOrder(result.value));
 }
 
 async function pollOpenOrders() {
   const openOrders = [...ordersById.values()].filter((order) => OPEN_STATUSES.includes(order.status));
-  await refreshOrders(openOrders.map((order) => order.id));
+  const orderIds = openOrders.map((order) => order.id);
+  await refreshOrders(orderIds, isWebhookTarget ? fetchWebhookOrder : fetchMarketplaceOrder);
   setTimeout(pollOpenOrders, POLL_INTERVAL_MS);
 }
 
@@ -221,5 +232,6 @@ getElement('checkout').onsubmit = (event) => {
   runAction(getElement('place'), placeCartOrder);
 };
 if (branches.length > 0) renderBranch();
-await refreshOrders(JSON.parse(sessionStorage.getItem('orderIds') ?? '[]'));
+// Webhooks carry no PIN or token, so a reloaded page reads its orders from the API.
+await refreshOrders(JSON.parse(sessionStorage.getItem('orderIds') ?? '[]'), fetchMarketplaceOrder);
 await pollOpenOrders();
