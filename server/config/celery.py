@@ -12,6 +12,7 @@ app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
 # The tasks wait on I/O, and the webhook dispatcher's database connections must not be inherited by a forked pool.
 app.conf.worker_pool = "threads"
+# With the dispatcher, these threads fill the default database pool of 5 connections.
 app.conf.worker_concurrency = 4
 # By default the worker exits after 100 failed attempts to reach Redis.
 app.conf.broker_connection_max_retries = None

@@ -56,7 +56,8 @@ class WebhookDispatcherStep(bootsteps.StartStopStep):
     # `--beat` forks, which must happen before this thread opens database connections.
     requires = ("celery.worker.components:Beat",)
 
-    def create(self, parent: object) -> WebhookDispatcher | None:
+    # Celery's stubs declare no return value.
+    def create(self, parent: object) -> WebhookDispatcher | None:  # type: ignore[override]
         if not settings.MARKETPLACE_WEBHOOK_URL:
             return None
         client = WebhookClient(url=settings.MARKETPLACE_WEBHOOK_URL, secret=settings.MARKETPLACE_WEBHOOK_SECRET)

@@ -9,7 +9,7 @@ from orders.tests.requests import patch_status
 from webhooks.models import WebhookEvent
 from webhooks.services import BATCH_SIZE
 from webhooks.tests.events import queue_events
-from webhooks.tests.worker import delete_broker_keys, start_worker, wait_until
+from webhooks.tests.worker import TIMEOUT_SECONDS, delete_broker_keys, start_worker, wait_until
 
 pytestmark = pytest.mark.usefixtures("transactional_db")
 
@@ -109,3 +109,16 @@ def test_dispatcher_survives_database_error(receiver, schedule_path):
         wait_until(lambda: not WebhookEvent.objects.exists())
 
     assert len(receiver.requests) == 2
+
+
+def test_graceful_shutdown_completes_current_batch(receiver, schedule_path):
+    receiver.seconds_per_body_byte = 0.05
+    with start_worker(schedule_path) as worker:
+        wait_for_mail_delivery()
+        queue_events()
+        wait_until(lambda: receiver.requests)
+
+        worker.terminate()
+        worker.wait(TIMEOUT_SECONDS)
+
+    assert WebhookEvent.objects.count() == 0
