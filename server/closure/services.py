@@ -67,9 +67,13 @@ def delete_account(*, user: User) -> None:
     if find_owned_workspace(user):
         raise OwnsWorkspaceError
     memberships = filter_active_memberships(user)
-    workspaces = Workspace.objects.filter(id__in=memberships.values("workspace_id"))
+    received_invites = filter_invites().filter(invite_email=user.email)
+    workspace_ids = memberships.values("workspace_id").union(received_invites.values("workspace_id"))
+    workspaces = Workspace.objects.filter(id__in=workspace_ids)
     locked_workspaces = list(workspaces.select_for_update(no_key=True).order_by("id"))
     for membership in memberships.filter(workspace__in=locked_workspaces):
         end_membership(membership, actor=user)
+    for invite in received_invites.filter(workspace__in=locked_workspaces):
+        delete_invites([invite])
     erase_invite_email(user.email)
     anonymize_user(user)

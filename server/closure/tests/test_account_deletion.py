@@ -44,6 +44,17 @@ def test_deletion_revokes_sent_invites(branch):
     assert not user.sent_invites.exists()
 
 
+def test_deletion_removes_only_invites_to_own_address(staff, staff_client):
+    other_branch = BranchFactory()
+    create_invite(other_branch, email=staff.email)
+    create_invite(other_branch, email="colleague@example.com")
+
+    staff_client.delete("/me")
+
+    invites = create_user_client(other_branch.workspace.owner).get(f"/workspaces/{other_branch.workspace_id}/invites")
+    assert [invite["email"] for invite in invites.json()] == ["colleague@example.com"]
+
+
 def test_order_history_loses_name(staff_client, owner_client, branch):
     order = OrderFactory(branch=branch)
     staff_client.patch(f"/orders/{order.id}/status", build_status_body(order, "accepted"))
