@@ -3227,7 +3227,7 @@ components:
           format: uuid
         name:
           allOf:
-          - $ref: '#/components/schemas/MenuNames'
+          - $ref: '#/components/schemas/LocalizedText'
           description: The name before the import.
         changes:
           type: array
@@ -3499,9 +3499,9 @@ components:
         row:
           type: integer
         name:
-          $ref: '#/components/schemas/MenuNames'
+          $ref: '#/components/schemas/LocalizedText'
         category:
-          $ref: '#/components/schemas/MenuNames'
+          $ref: '#/components/schemas/LocalizedText'
         priceQar:
           type: string
           format: decimal
@@ -4111,7 +4111,7 @@ components:
         newCategories:
           type: array
           items:
-            $ref: '#/components/schemas/MenuNames'
+            $ref: '#/components/schemas/LocalizedText'
         newProducts:
           type: array
           items:
@@ -4134,17 +4134,6 @@ components:
       - newCategories
       - newProducts
       - unchangedCount
-    MenuNames:
-      type: object
-      description: One of the two may be empty.
-      properties:
-        en:
-          type: string
-        ar:
-          type: string
-      required:
-      - ar
-      - en
     MenuUploadRequest:
       type: object
       properties:
@@ -4290,6 +4279,8 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/NewOrderItemRequest'
+          maxItems: 100
+          minItems: 1
       required:
       - branchId
       - customerFirstName
@@ -4581,6 +4572,8 @@ components:
       type: string
     OrderStatusUpdateRequest:
       type: object
+      description: '`updatedAt` is the version that the caller last saw. A rejection
+        needs `rejectReason`.'
       properties:
         status:
           $ref: '#/components/schemas/OrderStatus'

@@ -19,7 +19,21 @@ def validate_input(serializer_class: type[Serializer], data: Any) -> dict[str, A
     return dict(serializer.validated_data)
 
 
+class LocalizedTextSerializer(Serializer):
+    """One of the two may be empty; show the other in its place."""
+
+    en = serializers.CharField()
+    ar = serializers.CharField()
+
+
 class InstantField(serializers.DateTimeField):
+    def enforce_timezone(self, value: datetime) -> datetime:
+        try:
+            return super().enforce_timezone(value)
+        except OverflowError:
+            # DRF handles the overflow only for a `value` that has an offset.
+            self.fail("overflow")
+
     def to_representation(self, value: datetime) -> str:
         return format_instant(value)
 

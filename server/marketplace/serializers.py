@@ -4,7 +4,7 @@ from uuid import UUID
 from rest_framework import serializers
 
 from common.models import NAME_MAX_LENGTH, TEXT_MAX_LENGTH
-from common.serializers import InstantField, Serializer
+from common.serializers import BoundedListField, InstantField, Serializer
 from marketplace.catalog_serializers import MarketplaceRestaurantSerializer
 from marketplace.errors import DUPLICATE_OPTION
 from marketplace.order_request import ItemRequest
@@ -27,7 +27,7 @@ class IdempotencyHeaderSerializer(Serializer):
 class NewOrderItemSerializer(Serializer):
     productId = serializers.UUIDField(source="product_id")
     qty = serializers.IntegerField(min_value=1, max_value=MAX_ITEM_QUANTITY)
-    optionIds = serializers.ListField(
+    optionIds = BoundedListField(
         source="option_ids", child=serializers.UUIDField(), max_length=MAX_OPTIONS_PER_ITEM, default=list
     )
     note = serializers.CharField(max_length=TEXT_MAX_LENGTH, allow_blank=True, allow_null=True, default=None)
@@ -48,7 +48,7 @@ class NewOrderSerializer(Serializer):
     paymentStatus = serializers.ChoiceField(
         PaymentStatus.choices, source="payment_status", allow_null=True, default=None
     )
-    items = serializers.ListSerializer[Any](child=NewOrderItemSerializer(), min_length=1, max_length=MAX_ITEM_COUNT)
+    items = BoundedListField(child=NewOrderItemSerializer(), min_length=1, max_length=MAX_ITEM_COUNT)
 
 
 # Describes the output of build_marketplace_order_payload for OpenAPI.

@@ -1,7 +1,7 @@
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from common.serializers import MoneyField, Serializer
+from common.serializers import LocalizedTextSerializer, MoneyField, Serializer
 from menu_files.columns import Column
 from menu_files.writer import FileFormat
 
@@ -24,17 +24,10 @@ class ColumnField(serializers.CharField):
     pass
 
 
-class MenuNamesSerializer(Serializer):
-    """One of the two may be empty."""
-
-    en = serializers.CharField()
-    ar = serializers.CharField()
-
-
 class ImportedProductSerializer(Serializer):
     row = serializers.IntegerField()
-    name = MenuNamesSerializer()
-    category = MenuNamesSerializer()
+    name = LocalizedTextSerializer()
+    category = LocalizedTextSerializer()
     priceQar = MoneyField()
 
 
@@ -49,7 +42,7 @@ class ImportChangeSerializer(Serializer):
 class ChangedProductSerializer(Serializer):
     row = serializers.IntegerField()
     productId = serializers.UUIDField()
-    name = MenuNamesSerializer(help_text="The name before the import.")
+    name = LocalizedTextSerializer(help_text="The name before the import.")
     changes = ImportChangeSerializer(many=True)
 
 
@@ -64,7 +57,7 @@ class MenuImportSerializer(Serializer):
 
     applied = serializers.BooleanField()
     columns = serializers.ListField(child=ColumnField(), help_text="The columns found. The others stay as they are.")
-    newCategories = MenuNamesSerializer(many=True)
+    newCategories = LocalizedTextSerializer(many=True)
     newProducts = ImportedProductSerializer(many=True)
     changedProducts = ChangedProductSerializer(many=True)
     unchangedCount = serializers.IntegerField()

@@ -4,8 +4,9 @@ from typing import Any
 from rest_framework import serializers
 
 from common.digits import normalize_digits
+from common.flat_serializer import FlatSerializer
 from common.models import NAME_MAX_LENGTH, TEXT_MAX_LENGTH
-from common.serializers import InstantField, MoneyField, Serializer
+from common.serializers import InstantField, LocalizedTextSerializer, MoneyField, Serializer
 from orders import errors
 from orders.cursors import Cursor, decode_cursor
 from orders.models import PIN_LENGTH, TOTAL_MAX_DIGITS, DelayMinutes, OrderStatus, PaymentStatus
@@ -13,13 +14,6 @@ from orders.models import PIN_LENGTH, TOTAL_MAX_DIGITS, DelayMinutes, OrderStatu
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200
 OPAQUE_STRING_MAX_LENGTH = 200
-
-
-class LocalizedTextSerializer(Serializer):
-    """One of the two may be empty; show the other in its place."""
-
-    en = serializers.CharField()
-    ar = serializers.CharField()
 
 
 class OrderItemOptionSerializer(Serializer):
@@ -82,7 +76,7 @@ class OrderSummarySerializer(Serializer):
     doneTodayCount = serializers.IntegerField(source="done_today_count", help_text="Orders finished today in Qatar.")
 
 
-class OrderScopeQuerySerializer(Serializer):
+class OrderScopeQuerySerializer(FlatSerializer):
     workspaceId = serializers.UUIDField(source="workspace_id", required=False)
     branchId = serializers.UUIDField(source="branch_id", required=False)
 
@@ -108,7 +102,9 @@ class OrderListQuerySerializer(OrderScopeQuerySerializer):
         return attrs
 
 
-class OrderStatusUpdateSerializer(Serializer):
+class OrderStatusUpdateSerializer(FlatSerializer):
+    """`updatedAt` is the version that the caller last saw. A rejection needs `rejectReason`."""
+
     status = serializers.ChoiceField(OrderStatus.choices)
     updatedAt = InstantField(source="expected_updated_at")
     rejectReason = serializers.CharField(

@@ -2,9 +2,8 @@ from typing import Any
 
 from rest_framework import serializers
 
-from common.serializers import MoneyField, Serializer
+from common.serializers import LocalizedTextSerializer, MoneyField, Serializer
 from orders.models import TOTAL_MAX_DIGITS
-from orders.serializers import LocalizedTextSerializer
 from reports import errors
 from reports.periods import EARLIEST_DAY, MAX_PERIOD_DAYS, Period
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from rest_framework import serializers
 
 from accounts.serializers import EMAIL_MAX_LENGTH
-from common.serializers import InstantField, Serializer
+from common.serializers import BoundedListField, InstantField, Serializer
 from team.errors import OWNER_ROLE_NOT_ASSIGNABLE
 from uploads.serializers import MediaUrlField
 from workspaces.limits import MAX_BRANCH_COUNT
@@ -21,7 +21,7 @@ class AssignableRoleField(serializers.ChoiceField):
         return super().to_internal_value(data)
 
 
-class BranchIdsField(serializers.ListField):
+class BranchIdsField(BoundedListField):
     child = serializers.UUIDField()
 
     def __init__(self, **kwargs: Any) -> None:

@@ -7,7 +7,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_serializer
 from rest_framework import serializers
 
-from common.serializers import Serializer
+from common.serializers import BoundedListField, Serializer
 from workspaces import errors
 from workspaces.fields import ClockTimeField
 from workspaces.hours import MINUTES_PER_DAY, DayHours, HoursOverride, build_closed_week, count_minutes_between
@@ -56,7 +56,7 @@ class DayHoursInputSerializer(Serializer):
 
     open = ClockTimeField()
     close = ClockTimeField()
-    breaks = serializers.ListField(child=HoursBreakSerializer(), max_length=MAX_BREAKS_PER_DAY, default=list)
+    breaks = BoundedListField(child=HoursBreakSerializer(), max_length=MAX_BREAKS_PER_DAY, default=list)
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         open_minutes = count_minutes_between(attrs["open"], attrs["close"]) or MINUTES_PER_DAY

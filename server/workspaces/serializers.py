@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from common.models import NAME_MAX_LENGTH, TEXT_MAX_LENGTH
-from common.serializers import InstantField, Serializer
+from common.serializers import BoundedListField, InstantField, Serializer
 from uploads.serializers import MediaUrlField, MediaUrlInputField
 from workspaces.errors import NAME_REQUIRED
 from workspaces.fields import CoordinateField, QatarPhoneField
@@ -95,7 +95,7 @@ class BranchUpdateSerializer(NamesInputSerializer):
     lat = CoordinateField(max_degrees=90)
     lng = CoordinateField(max_degrees=180)
     hours = WeeklyHoursInputSerializer(required=False)
-    hoursOverrides = serializers.ListField(
+    hoursOverrides = BoundedListField(
         source="hours_overrides",
         child=HoursOverrideInputSerializer(),
         max_length=MAX_HOURS_OVERRIDE_COUNT,
