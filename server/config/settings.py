@@ -52,6 +52,7 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.locale.LocaleMiddleware",
     "django.middleware.common.CommonMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
 ]
 TEMPLATES = [{"BACKEND": "django.template.backends.django.DjangoTemplates", "APP_DIRS": True}]
 # A 2,000,000-byte upload plus its multipart framing.
@@ -59,9 +60,13 @@ MAX_REQUEST_BODY_BYTES = 2_100_000
 
 # Health probes reach a process through loopback, without TLS.
 ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname, "localhost", "127.0.0.1"]
-SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_REDIRECT_EXEMPT = [r"^health$", r"^ready$"]
 SECURE_SSL_REDIRECT = PUBLIC_URL.startswith("https://")
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60 if SECURE_SSL_REDIRECT else 0
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+# W003 asks for CSRF middleware. No route sets or reads a cookie, so a cross-site request carries no authority.
+SILENCED_SYSTEM_CHECKS = ["security.W003"]
 
 # Storage
 
@@ -159,6 +164,8 @@ SPECTACULAR_SETTINGS = {
 
 STREAM_PING_SECONDS: float = 15
 STREAM_LIFETIME_SECONDS: float = 300
+# One account may be signed in on every device of a restaurant.
+MAX_STREAMS_PER_USER: int = env.int("MAX_STREAMS_PER_USER", default=100)
 
 CHANNEL_LAYERS = {
     "default": {

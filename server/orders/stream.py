@@ -8,6 +8,7 @@ from accounts.tokens import decode_claims
 from common.asgi import get_header
 from common.events import get_branch_group, get_user_group, get_workspace_group
 from common.sse import EventStreamConsumer
+from orders.stream_slots import StreamSlot
 from workspaces.access import filter_accessible_branches, filter_active_memberships
 
 STREAM_PATH = "/orders/stream"
@@ -17,13 +18,25 @@ class OrderStreamConsumer(EventStreamConsumer):
     """Streams the events of all the caller's branches. Access is read once; `close_user_streams` forces a re-read."""
 
     session_id: UUID
+    _slot: StreamSlot | None = None
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        finally:
+            if self._slot:
+                await self._slot.release()
 
     async def subscribe(self) -> None:
         claims = decode_claims(get_header(self.scope, b"authorization"))
         self.session_id = claims.session_id
         # Joining before the database read means that an access change is either read or delivered, never missed.
         await self.join_group(get_user_group(claims.user_id))
-        for group in await database_sync_to_async(_list_authorized_groups)(claims.session_id):
+        groups = await database_sync_to_async(_list_authorized_groups)(claims.session_id)
+        # After the session check, so that a revoked token cannot occupy the user's slots.
+        self._slot = StreamSlot(claims.user_id)
+        await self._slot.acquire()
+        for group in groups:
             await self.join_group(group)
 
     async def stream_close(self, message: dict[str, Any]) -> None:

@@ -14,7 +14,7 @@ os.environ.update(
     EMAIL_URL="memorymail://",
     MARKETPLACE_API_KEY="test-marketplace-key",
     MEDIA_ROOT=str(Path(tempfile.gettempdir()) / f"tafaddal-test-media-{RUN_ID}"),
-    PUBLIC_URL="http://testserver",
+    PUBLIC_URL=os.environ.get("TAFADDAL_TEST_PUBLIC_URL", "http://testserver"),
     REDIS_KEY_PREFIX=f"tafaddal-test-{RUN_ID}",
     SECRET_KEY="test-signing-key-of-at-least-32-bytes",
 )
