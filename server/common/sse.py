@@ -73,7 +73,8 @@ class EventStreamConsumer(AsyncConsumer):
         self.channel_name = await _get_router().add_stream(self)
         try:
             with suppress(StopConsumer):
-                await await_many_dispatch([receive, self._messages.get], self.dispatch)
+                # The stub wrongly expects each callable to return another callable.
+                await await_many_dispatch([receive, self._messages.get], self.dispatch)  # type: ignore[list-item]
         finally:
             _get_router().remove_stream(self.channel_name, self._groups)
             self.close()
