@@ -5,10 +5,11 @@ import { getServerTime } from '@/src/lib/server-clock';
 import { useSelectionStore } from '@/src/stores/selection-store';
 
 import { useApi } from './api-context';
-import { getBody } from './client';
+import { getBody, type ApiClient } from './client';
 import { useListCache } from './list-cache';
 import { queryKeys } from './query-keys';
 import type { Branch } from './schema';
+import { hasSameNames, useCreateMutation } from './use-create-mutation';
 import { useWorkspace } from './workspaces';
 
 export type BranchFields = Omit<
@@ -35,13 +36,17 @@ function getRefetchInterval(branches: Branch[] = []): number {
   return Math.max(MIN_REFETCH_INTERVAL_MS, Math.min(DAY_MS, ...delaysMs));
 }
 
+function fetchBranches(api: ApiClient, id: string): Promise<Branch[]> {
+  return getBody(api.GET('/workspaces/{id}/branches', { params: { path: { id } } }));
+}
+
 /** The branches of the selected workspace that the user can access. */
 export function useBranches() {
   const api = useApi();
   const { id } = useWorkspace();
   return useQuery({
     queryKey: queryKeys.branches(id),
-    queryFn: () => getBody(api.GET('/workspaces/{id}/branches', { params: { path: { id } } })),
+    queryFn: () => fetchBranches(api, id),
     refetchInterval: (query) => getRefetchInterval(query.state.data),
   });
 }
@@ -55,12 +60,12 @@ export function useSelectedBranch(): Branch | undefined {
 export function useCreateBranch() {
   const api = useApi();
   const { id } = useWorkspace();
-  const branchCache = useListCache<Branch>(queryKeys.branches(id));
-  return useMutation({
-    mutationFn: (body: NewBranch) => getBody(api.POST('/workspaces/{id}/branches', { params: { path: { id } }, body })),
-    onSuccess: branchCache.saveItem,
-    // A request that timed out may have created the branch.
-    onError: branchCache.refetch,
+  return useCreateMutation<Branch, NewBranch>({
+    queryKey: queryKeys.branches(id),
+    fetchItems: () => fetchBranches(api, id),
+    createItem: (body) => getBody(api.POST('/workspaces/{id}/branches', { params: { path: { id } }, body })),
+    updateItem: (branch, body) => getBody(api.PATCH('/branches/{id}', { params: { path: { id: branch.id } }, body })),
+    isCreatedFrom: hasSameNames,
   });
 }
 

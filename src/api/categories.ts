@@ -1,13 +1,18 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from './api-context';
-import { getBody } from './client';
+import { getBody, type ApiClient } from './client';
 import { useListCache } from './list-cache';
 import { queryKeys } from './query-keys';
 import type { Category } from './schema';
+import { hasSameNames, useCreateMutation } from './use-create-mutation';
 import { useWorkspace } from './workspaces';
 
 export type CategoryNames = Pick<Category, 'nameEn' | 'nameAr'>;
+
+function fetchCategories(api: ApiClient, id: string): Promise<Category[]> {
+  return getBody(api.GET('/workspaces/{id}/categories', { params: { path: { id } } }));
+}
 
 /** The categories of the selected workspace, in menu order. */
 export function useCategories() {
@@ -15,20 +20,20 @@ export function useCategories() {
   const { id } = useWorkspace();
   return useQuery({
     queryKey: queryKeys.categories(id),
-    queryFn: () => getBody(api.GET('/workspaces/{id}/categories', { params: { path: { id } } })),
+    queryFn: () => fetchCategories(api, id),
   });
 }
 
 export function useCreateCategory() {
   const api = useApi();
   const { id } = useWorkspace();
-  const categories = useListCache<Category>(queryKeys.categories(id));
-  return useMutation({
-    mutationFn: (body: CategoryNames) =>
-      getBody(api.POST('/workspaces/{id}/categories', { params: { path: { id } }, body })),
-    onSuccess: categories.saveItem,
-    // A request that timed out may have created the category.
-    onError: categories.refetch,
+  return useCreateMutation<Category, CategoryNames>({
+    queryKey: queryKeys.categories(id),
+    fetchItems: () => fetchCategories(api, id),
+    createItem: (body) => getBody(api.POST('/workspaces/{id}/categories', { params: { path: { id } }, body })),
+    updateItem: (category, body) =>
+      getBody(api.PATCH('/categories/{id}', { params: { path: { id: category.id } }, body })),
+    isCreatedFrom: hasSameNames,
   });
 }
 

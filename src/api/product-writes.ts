@@ -5,8 +5,10 @@ import { hasErrorStatus } from '@/src/lib/request-errors';
 import { useApi } from './api-context';
 import { getBody } from './client';
 import { useListCache } from './list-cache';
+import { fetchProducts } from './products';
 import { queryKeys } from './query-keys';
 import type { NewProductRequest, Product, ProductUpdateRequest } from './schema';
+import { hasSameNames, useCreateMutation } from './use-create-mutation';
 import { useWorkspace } from './workspaces';
 
 function useProductCache() {
@@ -16,13 +18,12 @@ function useProductCache() {
 export function useCreateProduct() {
   const api = useApi();
   const { id } = useWorkspace();
-  const productCache = useProductCache();
-  return useMutation({
-    mutationFn: (body: NewProductRequest) =>
-      getBody(api.POST('/workspaces/{id}/products', { params: { path: { id } }, body })),
-    onSuccess: productCache.saveItem,
-    // A request that timed out may have created the product.
-    onError: productCache.refetch,
+  return useCreateMutation<Product, NewProductRequest>({
+    queryKey: queryKeys.products(id),
+    fetchItems: () => fetchProducts(api, id),
+    createItem: (body) => getBody(api.POST('/workspaces/{id}/products', { params: { path: { id } }, body })),
+    updateItem: (product, body) => getBody(api.PATCH('/products/{id}', { params: { path: { id: product.id } }, body })),
+    isCreatedFrom: (product, body) => product.categoryId === body.categoryId && hasSameNames(product, body),
   });
 }
 

@@ -6,7 +6,7 @@ import { getServerTime } from '@/src/lib/server-clock';
 import { applyStockExpiries, getEarliestExpiry } from '@/src/lib/stock';
 
 import { useApi } from './api-context';
-import { getBody } from './client';
+import { getBody, type ApiClient } from './client';
 import { updateCachedProducts } from './product-cache';
 import { queryKeys } from './query-keys';
 import type { Product } from './schema';
@@ -34,13 +34,17 @@ function useStockExpiry(workspaceId: string, products: Product[] | undefined): v
   }, [products, queryClient, workspaceId]);
 }
 
+export function fetchProducts(api: ApiClient, id: string): Promise<Product[]> {
+  return getBody(api.GET('/workspaces/{id}/products', { params: { path: { id } } }));
+}
+
 /** Every product of the selected workspace, with its variant groups. */
 export function useProducts() {
   const api = useApi();
   const { id } = useWorkspace();
   const query = useQuery({
     queryKey: queryKeys.products(id),
-    queryFn: () => getBody(api.GET('/workspaces/{id}/products', { params: { path: { id } } })),
+    queryFn: () => fetchProducts(api, id),
   });
   useStockExpiry(id, query.data);
   return query;

@@ -3,16 +3,19 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { canManageTeam, type AssignableRole } from '@/src/lib/roles';
 
 import { useApi } from './api-context';
-import { getBody } from './client';
+import { getBody, type ApiClient } from './client';
 import { useListCache } from './list-cache';
 import { queryKeys } from './query-keys';
 import type { Invite, Membership } from './schema';
+import { useCreateMutation } from './use-create-mutation';
 import { useWorkspace } from './workspaces';
 
 export interface MemberAccess {
   role: AssignableRole;
   branchIds: string[];
 }
+
+type NewInvite = MemberAccess & { email: string };
 
 /** The active members of the selected workspace that the user can see. */
 export function useMembers() {
@@ -45,13 +48,17 @@ export function useRemoveMember(id: string) {
   });
 }
 
+function fetchInvites(api: ApiClient, id: string): Promise<Invite[]> {
+  return getBody(api.GET('/workspaces/{id}/invites', { params: { path: { id } } }));
+}
+
 /** The pending invites of the selected workspace. Disabled for staff, who may not read them. */
 export function useWorkspaceInvites() {
   const api = useApi();
   const { id, role } = useWorkspace();
   return useQuery({
     queryKey: queryKeys.invites(id),
-    queryFn: () => getBody(api.GET('/workspaces/{id}/invites', { params: { path: { id } } })),
+    queryFn: () => fetchInvites(api, id),
     enabled: canManageTeam(role),
   });
 }
@@ -60,14 +67,19 @@ export function useCreateInvite() {
   const api = useApi();
   const queryClient = useQueryClient();
   const { id } = useWorkspace();
-  const invites = useListCache<Invite>(queryKeys.invites(id));
-  return useMutation({
-    mutationFn: (body: MemberAccess & { email: string }) =>
-      getBody(api.POST('/workspaces/{id}/invites', { params: { path: { id } }, body })),
-    onSuccess: (invite) => {
-      invites.saveItem(invite);
-      void queryClient.invalidateQueries({ queryKey: queryKeys.setup(id) });
-    },
+
+  function createInvite(body: NewInvite): Promise<Invite> {
+    return getBody(api.POST('/workspaces/{id}/invites', { params: { path: { id } }, body }));
+  }
+
+  return useCreateMutation<Invite, NewInvite>({
+    queryKey: queryKeys.invites(id),
+    fetchItems: () => fetchInvites(api, id),
+    createItem: createInvite,
+    // An invite is immutable. The server refuses a second one for the same address with a field error.
+    updateItem: (_invite, body) => createInvite(body),
+    isCreatedFrom: (invite, { email }) => invite.email === email.toLowerCase(),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: queryKeys.setup(id) }),
   });
 }
 
