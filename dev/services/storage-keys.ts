@@ -3,7 +3,7 @@ export const STORAGE_KEYS = {
   apiUrl: 'dev.apiUrl',
   token: 'dev.token',
   direction: 'dev.direction',
-  /** A `PermissionStatus`, or `unavailable` for a permitted camera that fails to start. */
+  /** A `PermissionStatus`, `unavailable` for a camera that fails to start, or `dismissed` for a refused prompt. */
   cameraState: 'dev.cameraState',
   /** `denied` refuses the photo library. */
   photoAccess: 'dev.photoAccess',

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+import { createRestaurant } from '../fixtures/restaurant';
 import { describeInEachLanguage, test } from '../fixtures/screenshot-test';
 import { getConfirmPickupButton, returnToCamera, scanOrder } from '../steps/scan';
 
@@ -73,5 +74,16 @@ describeInEachLanguage(() => {
 
     await app.getButton(app.t('pickup.scanFirst.enterPin')).click();
     await capture('scan-choose-order');
+  });
+
+  test('first camera refusal without a ready order', async ({ app, capture }) => {
+    const { staff } = await createRestaurant({ content: 'minimal' });
+    await app.open({ account: staff, path: '/scan', cameraState: 'dismissed' });
+    await expect(app.getButton(app.t('pickup.scanFirst.allowCamera'))).toBeVisible();
+    await capture('scan-camera-needed');
+
+    await app.getButton(app.t('pickup.scanFirst.enterPin')).click();
+    await expect(app.getText(app.t('pickup.scanFirst.noReadyOrders'))).toBeVisible();
+    await capture('scan-no-ready-order');
   });
 });

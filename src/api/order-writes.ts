@@ -6,7 +6,8 @@ import { useApi } from './api-context';
 import { getBody, type ApiClient } from './client';
 import { storeOrder } from './order-cache';
 import { fetchOrder } from './orders';
-import type { Order, OrderStatus } from './schema';
+import { queryKeys } from './query-keys';
+import type { Order, OrderStatus, User } from './schema';
 
 /** After a write, the next action takes the same position on screen. It stays busy for longer than a double tap. */
 const REPEAT_TAP_GUARD_MS = 600;
@@ -30,16 +31,18 @@ interface OrderWriteCallbacks {
   onError: (error: Error, retry: () => void) => void;
 }
 
-function isWriteApplied({ order, change }: OrderWrite, freshOrder: Order): boolean {
+function isWriteApplied({ order, change }: OrderWrite, freshOrder: Order, userId: string | undefined): boolean {
   if ('delayMinutes' in change) return freshOrder.estimatedReadyAt !== order.estimatedReadyAt;
-  return freshOrder.status === ('status' in change ? change.status : 'picked_up');
+  if ('status' in change) return freshOrder.status === change.status;
+  // A pickup that another user verified does not prove that this code matched.
+  return freshOrder.status === 'picked_up' && freshOrder.verifiedBy === userId;
 }
 
-async function sendOrderWrite(api: ApiClient, write: OrderWrite): Promise<Order> {
+async function sendOrderWrite(api: ApiClient, write: OrderWrite, userId: string | undefined): Promise<Order> {
   const { order, change, isRetry } = write;
   if (isRetry) {
     const freshOrder = await fetchOrder(api, order.id);
-    if (isWriteApplied(write, freshOrder)) return freshOrder;
+    if (isWriteApplied(write, freshOrder, userId)) return freshOrder;
   }
   const params = { path: { id: order.id } };
   const { updatedAt } = order;
@@ -58,7 +61,7 @@ export function useOrderWrite(order: Order, { onSuccess, onError }: OrderWriteCa
 
   const mutation = useMutation({
     mutationKey,
-    mutationFn: (write: OrderWrite) => sendOrderWrite(api, write),
+    mutationFn: (write: OrderWrite) => sendOrderWrite(api, write, queryClient.getQueryData<User>(queryKeys.me)?.id),
     onSuccess: async (changedOrder) => {
       storeOrder(queryClient, changedOrder);
       onSuccess?.(changedOrder);

@@ -22,6 +22,8 @@ export interface FakeDeviceOptions {
   isRtl?: boolean;
   isOnline?: boolean;
   cameraPermission?: PermissionStatus;
+  /** `undetermined` is a first refusal on Android, which prompts again. */
+  cameraPromptAnswer?: PermissionStatus;
 }
 
 function createEmitter<Value>() {
@@ -46,7 +48,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
   const state = {
     token,
     cameraPermission,
-    cameraPromptAnswer: 'granted' as PermissionStatus,
+    cameraPromptAnswer: options.cameraPromptAnswer ?? 'granted',
     isAlarmPlaying: false,
     isWakeLockHeld: false,
   };

@@ -49,6 +49,23 @@ describe('camera', () => {
     expect(screen.getByLabelText('Pickup PIN')).toBeOnTheScreen();
   });
 
+  test('after a first refusal, "Allow the camera" asks again', async () => {
+    const { device } = await renderScan({}, { cameraPromptAnswer: 'undetermined' });
+    device.state.cameraPromptAnswer = 'granted';
+
+    await pressButton('Allow the camera');
+
+    expect(screen.getByTestId('camera')).toBeOnTheScreen();
+  });
+
+  test('without a ready order, PIN entry says so', async () => {
+    await renderScan({ status: 'preparing' });
+
+    await pressButton('Enter a PIN instead');
+
+    expect(screen.getByText('No order is ready for pickup')).toBeOnTheScreen();
+  });
+
   test('it opens after permission is granted in the system settings', async () => {
     const { device } = await renderScan({}, { cameraPermission: 'denied' });
     await changeAppState('background');
@@ -155,12 +172,25 @@ describe('a ready order', () => {
     api.setRoute(verifyRoute, neverRespond);
     await pressButton('Confirm pickup');
     await advanceTime(REQUEST_TIMEOUT_MS);
-    api.saveOrder(buildNextVersion(order, { status: 'picked_up' }));
+    api.saveOrder(buildNextVersion(order, { status: 'picked_up', verifiedBy: api.data.user.id }));
 
     await pressButton('Retry');
 
     expect(getSentBodies()).toHaveLength(1);
     expect(screen.getByText('Picked up')).toBeOnTheScreen();
+  });
+
+  test("Retry after a timeout does not report another user's pickup as a match", async () => {
+    const { api, order, verifyRoute } = await scanOrder();
+    api.setRoute(verifyRoute, neverRespond);
+    await pressButton('Confirm pickup');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+    const pickedUpOrder = api.saveOrder(buildNextVersion(order, { status: 'picked_up', verifiedBy: 'user-2' }));
+    api.setRoute(verifyRoute, () => buildErrorResponse(409, { code: 'order_changed', order: pickedUpOrder }));
+
+    await pressButton('Retry');
+
+    expect(screen.getByRole('heading', { name: 'Already picked up' })).toBeOnTheScreen();
   });
 
   test('the confirmation is disabled while offline', async () => {
