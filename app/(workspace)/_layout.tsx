@@ -5,6 +5,7 @@ import { AlarmEffects } from '@/src/features/alarm/alarm-effects';
 import { SessionGuard } from '@/src/root/session-guard';
 import { stackOptions } from '@/src/root/stack-options';
 import { WorkspaceGuard } from '@/src/root/workspace-guard';
+import { renderWorkspaceScreen } from '@/src/root/workspace-screen-layout';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
@@ -14,7 +15,7 @@ export default function WorkspaceLayout() {
       <WorkspaceGuard>
         <AlarmEffects />
         <AlarmBanner />
-        <Stack screenOptions={stackOptions} />
+        <Stack screenOptions={stackOptions} screenLayout={renderWorkspaceScreen} />
       </WorkspaceGuard>
     </SessionGuard>
   );

@@ -47,13 +47,18 @@ function OrdersWithoutBranch() {
 }
 
 export function OrdersScreen() {
+  const workspace = useWorkspace();
   const branch = useSelectedBranch();
   const hasSeveralBranches = (useBranches().data?.length ?? 0) > 1;
   const isAllBranches = useSelectionStore((selection) => selection.isAllBranches) && hasSeveralBranches;
 
   return (
     <View style={styles.screen}>
-      {branch ? <BranchOrders branch={isAllBranches ? undefined : branch} /> : <OrdersWithoutBranch />}
+      {branch ? (
+        <BranchOrders key={workspace.id} branch={isAllBranches ? undefined : branch} />
+      ) : (
+        <OrdersWithoutBranch />
+      )}
     </View>
   );
 }
