@@ -16,6 +16,7 @@ import { spacing } from '@/src/theme/spacing';
 
 import { OrderBoard } from './board/order-board';
 import { OrderPanel } from './board/order-panel';
+import { HiddenOrdersLink } from './find/hidden-orders-link';
 import { HeaderSummary } from './header/header-summary';
 import { OrdersHeader } from './header/orders-header';
 import { useHeaderCollapse } from './header/use-header-collapse';
@@ -35,6 +36,7 @@ export function BranchOrders({ branch }: { branch: Branch | undefined }) {
   const [panelOrderId, setPanelOrderId] = useState<string | null>(null);
   const { rejectSheet, openRejectSheet } = useRejectSheet();
   const { isCollapsed, handleScroll } = useHeaderCollapse(`${branch?.id}/${segment}`);
+  const searchText = search?.trim() ?? '';
   const isBranchNameShown = !branch;
   const OrderView = isWide ? OrderBoard : OrderSegments;
 
@@ -43,11 +45,22 @@ export function BranchOrders({ branch }: { branch: Branch | undefined }) {
     return { isBranchNameShown, openOrder, openRejectSheet };
   }, [isBranchNameShown, isWide, openRejectSheet]);
 
-  function showNewOrders(branchId: string): void {
-    selectBranch(branchId);
+  function showNewOrders(): void {
     setSegment('new');
     setSearch(null);
   }
+
+  function showBranch(branchId: string): void {
+    selectBranch(branchId);
+    showNewOrders();
+  }
+
+  const banners = (
+    <>
+      <OrderBanners branch={branch} onShowBranch={showBranch} />
+      {searchText !== '' && <HiddenOrdersLink scope={scope} search={searchText} onPress={showNewOrders} />}
+    </>
+  );
 
   return (
     <OrderListContext value={listOptions}>
@@ -80,9 +93,9 @@ export function BranchOrders({ branch }: { branch: Branch | undefined }) {
             scope={scope}
             segment={segment}
             onSegmentChange={setSegment}
-            search={search?.trim() ?? ''}
+            search={searchText}
             onScroll={handleScroll}
-            banners={<OrderBanners branch={branch} onShowBranch={showNewOrders} />}
+            banners={banners}
           />
           <OfflineBar />
         </View>

@@ -34,6 +34,16 @@ test('a search without a result says so', async () => {
   expect(screen.getByText('No matching order')).toBeOnTheScreen();
 });
 
+test('a new order that the search hides is one tap away', async () => {
+  installFakeRestaurant({ orders: [buildOrder({ code: 'A-1042' })] });
+  await renderApp();
+  await searchOrders('Khalid');
+
+  await pressButton('1 new order');
+
+  expect(screen.getByRole('link')).toHaveTextContent(/A-1042/);
+});
+
 test('typing on Done sends one search after the pause', async () => {
   const api = installFakeRestaurant();
   await renderApp();
