@@ -31,7 +31,7 @@ function ProfileForm({ user: { displayName, photoUrl, email } }: { user: User })
   const updateMe = useUpdateMe();
   const [isUploading, setIsUploading] = useState(false);
   const form = useForm({ resolver: zodResolver(createProfileSchema(t)), defaultValues: { displayName, photoUrl } });
-  const { discardSheet, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { discardSheet, allowLeave } = useDiscardGuard(form.formState.isDirty || isUploading);
   const { buttonProps, formError } = useFormSubmit(form, async (values) => {
     await updateMe.mutateAsync(values);
     showToast({ tone: 'success', title: t('settings.profile.saved') });

@@ -1,4 +1,5 @@
-import { Redirect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '@/src/api/workspaces';
@@ -9,7 +10,15 @@ import { TransferOwnershipCard } from './transfer-ownership-card';
 
 export function OwnershipScreen() {
   const { t } = useTranslation();
-  if (useWorkspace().role !== 'owner') return <Redirect href="/settings" />;
+  const isOwner = useWorkspace().role === 'owner';
+
+  // `Redirect` would replace this screen with a second tab navigator.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOwner) router.dismissTo('/settings');
+    }, [isOwner]),
+  );
+  if (!isOwner) return null;
 
   return (
     <Screen title={t('settings.ownership.title')} hasBackButton>
