@@ -24,6 +24,7 @@ export const common = {
   workspaceStatus: { pending_review: 'قيد المراجعة', active: 'نشط', suspended: 'موقوف' },
   branchState: { open: 'مفتوح', closed: 'مغلق', paused: 'متوقف مؤقتًا' },
   chooseBranch: 'اختر الفرع',
+  listSeparator: '، ',
   months: [
     'يناير',
     'فبراير',

@@ -5,7 +5,6 @@ export const team = {
   you: 'أنت',
   allBranches: 'كل الفروع',
   noAssignedBranch: 'بدون فرع',
-  listSeparator: '، ',
   readOnly: 'هؤلاء زملاؤك في فروعك. تعديل فريق العمل متاح للمالك أو المدير فقط.',
   ownerOnly: { title: 'أنت وحدك حتى الآن', detail: 'ادعُ المديرين والموظفين ليتابعوا الطلبات معك.' },
   access: {

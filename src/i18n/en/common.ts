@@ -24,6 +24,7 @@ export const common = {
   workspaceStatus: { pending_review: 'Pending review', active: 'Active', suspended: 'Suspended' },
   branchState: { open: 'Open', closed: 'Closed', paused: 'Paused' },
   chooseBranch: 'Choose a branch',
+  listSeparator: ', ',
   months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
   tomorrowAt: 'tomorrow, {{time}}',
   yesterdayAt: 'yesterday, {{time}}',

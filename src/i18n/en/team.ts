@@ -5,7 +5,6 @@ export const team = {
   you: 'You',
   allBranches: 'All branches',
   noAssignedBranch: 'No branch',
-  listSeparator: ', ',
   readOnly: 'These are the people at your branches. Only the owner or a manager can change the team.',
   ownerOnly: { title: 'It is just you so far', detail: 'Invite managers and staff to share the work.' },
   access: {

@@ -65,7 +65,7 @@ export function GroupsCard({ productId }: { productId?: string }) {
     <CollapsibleFormCard
       title={t('product.groups.title')}
       icon="options-outline"
-      summary={groupNames.map(isolateText).join(t('team.listSeparator')) || t('product.groups.none')}
+      summary={groupNames.map(isolateText).join(t('common.listSeparator')) || t('product.groups.none')}
       hasError={!!errors.variantGroups}
     >
       {fields.length === 0 ? (

@@ -51,7 +51,7 @@ export function ImportPreview({ report, applyError, fileCard }: PreviewContent &
           <PreviewBanner report={report} applyError={applyError} />
           <ImportTotals report={report} />
           <Text variant="detail">
-            {t('spreadsheet.columnsRead', { columns: columnNames.join(t('team.listSeparator')) })}
+            {t('spreadsheet.columnsRead', { columns: columnNames.join(t('common.listSeparator')) })}
           </Text>
         </View>
       }

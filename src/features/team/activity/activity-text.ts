@@ -66,7 +66,7 @@ export function formatValues(entry: ActivityEntry): string | undefined {
   }
   if (until) return i18n.t('activity.until', { time: formatEndTime(until, entry.createdAt) });
   if (kind === 'paused') return i18n.t('activity.untilResumed');
-  if (kind === 'hours_changed') return weekdays.map(formatWeekday).join(i18n.t('team.listSeparator'));
+  if (kind === 'hours_changed') return weekdays.map(formatWeekday).join(i18n.t('common.listSeparator'));
   if (role && KINDS_WITH_ROLE.includes(kind)) return i18n.t('activity.role', { role: i18n.t(`common.roles.${role}`) });
   return undefined;
 }
