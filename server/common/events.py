@@ -16,6 +16,9 @@ from common.json import encode_json
 
 logger = logging.getLogger(__name__)
 
+# Bounds the queue of unsent messages while Redis accepts connections but does not answer.
+PUBLISH_TIMEOUT_SECONDS = 30
+
 # Set for each HTTP request. The channel layer keeps its Redis connections per event loop,
 # so publishing on the server's loop avoids a new connection for every event.
 server_loop: ContextVar[asyncio.AbstractEventLoop | None] = ContextVar("server_loop", default=None)
@@ -55,6 +58,12 @@ def send_group_message(group: str, message: dict[str, Any]) -> None:
         async_to_sync(_send_or_log)(group, message)
 
 
+async def wait_for_pending_messages() -> None:
+    """Return once every message that is queued on this loop has been sent or dropped."""
+    async with _get_send_lock(asyncio.get_running_loop()):
+        pass
+
+
 @cache
 def _get_send_lock(loop: asyncio.AbstractEventLoop) -> asyncio.Lock:
     return asyncio.Lock()
@@ -62,8 +71,11 @@ def _get_send_lock(loop: asyncio.AbstractEventLoop) -> asyncio.Lock:
 
 async def _send_in_order(group: str, message: dict[str, Any]) -> None:
     """asyncio.Lock is first in, first out, so an event never overtakes the `stream.close` committed before it."""
-    async with _get_send_lock(asyncio.get_running_loop()):
-        await _send_or_log(group, message)
+    try:
+        async with asyncio.timeout(PUBLISH_TIMEOUT_SECONDS), _get_send_lock(asyncio.get_running_loop()):
+            await _send_or_log(group, message)
+    except TimeoutError:
+        logger.error("Dropped %s for group %s after %s s", message["type"], group, PUBLISH_TIMEOUT_SECONDS)
 
 
 async def _send_or_log(group: str, message: dict[str, Any]) -> None:

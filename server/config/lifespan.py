@@ -4,6 +4,7 @@ import threading
 from types import FrameType
 
 from common.asgi import Receive, Send
+from common.events import wait_for_pending_messages
 from common.sse import close_all_streams
 
 
@@ -15,6 +16,8 @@ async def handle_lifespan(receive: Receive, send: Send) -> None:
         _close_streams_on_signal(signal.SIGTERM)
     await send({"type": "lifespan.startup.complete"})
     await receive()
+    # Streams on other processes stay open, and would miss the events of this process's last writes.
+    await wait_for_pending_messages()
     await send({"type": "lifespan.shutdown.complete"})
 
 
