@@ -1,6 +1,8 @@
 from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
+import orjson
+
 QATAR_TIMEZONE = ZoneInfo("Asia/Qatar")
 
 
@@ -23,4 +25,6 @@ def truncate_to_milliseconds(instant: datetime) -> datetime:
 
 def format_instant(instant: datetime) -> str:
     """Format as `2027-01-14T20:59:00.000Z`. The fixed width lets clients order instants as strings."""
-    return instant.astimezone(UTC).isoformat(timespec="milliseconds").removesuffix("+00:00") + "Z"
+    # orjson is faster than `isoformat`, but writes either six fractional digits or none.
+    whole_seconds = orjson.dumps(instant.astimezone(UTC))[1:20].decode()
+    return f"{whole_seconds}.{instant.microsecond // 1000:03}Z"

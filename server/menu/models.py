@@ -111,7 +111,8 @@ class DailySales(models.Model):
     product = models.ForeignKey(Product, models.CASCADE, related_name="daily_sales")
     branch = models.ForeignKey(Branch, models.CASCADE, related_name="daily_sales", db_index=False)
     date = models.DateField()
-    quantity = models.PositiveIntegerField(default=0)
+    # `db_default` makes every INSERT return this column, which `add_daily_sales` relies on.
+    quantity = models.PositiveIntegerField(default=0, db_default=0)
 
     class Meta:
         constraints = [models.UniqueConstraint(name="dailysales_is_unique", fields=["branch", "date", "product"])]

@@ -57,7 +57,8 @@ def _build_scope_indexes(scope: str) -> list[models.Index]:
     name_prefix = OpClass(Upper("customer_first_name"), name="text_pattern_ops")
     return [
         models.Index(name=f"order_{scope}_open", fields=[scope, "pickup_at", "id"], condition=IS_OPEN),
-        models.Index(name=f"order_{scope}_done", fields=[scope, "updated_at", "id"], condition=IS_DONE),
+        # A search for a frequent name reads this index in order, and tests the name without reading the table.
+        models.Index(F(scope), F("updated_at"), F("id"), name_prefix, name=f"order_{scope}_done", condition=IS_DONE),
         models.Index(F(scope), name_prefix, name=f"order_{scope}_done_name", condition=IS_DONE),
         models.Index(name=f"order_{scope}_created", fields=[scope, "created_at"]),
     ]

@@ -4,7 +4,7 @@ from datetime import date
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Any
 
-from django.db.models import Count, F, Max, Q, QuerySet, Sum
+from django.db.models import Avg, Case, Count, F, Max, OuterRef, Q, QuerySet, Subquery, Sum, When
 from django.db.models.functions import ExtractHour, TruncDate
 
 from common.time import QATAR_TIMEZONE
@@ -88,19 +88,18 @@ def _list_top_products(scope: Q, period: Period) -> list[Figures]:
 
 
 def _get_service_times(scope: Q, period: Period) -> Figures:
-    is_ready = Q(status=OrderStatus.READY)
-    times = OrderHistoryEntry.objects.filter(
-        order__in=filter_done_orders(scope=scope, period=period),
-        status__in=[OrderStatus.ACCEPTED, OrderStatus.READY],
-        delay_minutes=None,
-    ).aggregate(
-        median=Median(F("created_at") - F("order__created_at"), filter=Q(status=OrderStatus.ACCEPTED)),
-        ready_count=Count("status", filter=is_ready),
-        on_time_count=Count("status", filter=is_ready & Q(created_at__lte=F("order__pickup_at"))),
+    # Subqueries read the history by order id. For a join, PostgreSQL scans the whole table once a period is long.
+    changes = OrderHistoryEntry.objects.filter(order=OuterRef("id"), delay_minutes=None)
+    accepted_at = changes.filter(status=OrderStatus.ACCEPTED).values("created_at")[:1]
+    on_time_flag = changes.filter(status=OrderStatus.READY).values(
+        flag=Case(When(created_at__lte=OuterRef("pickup_at"), then=1), default=0)
+    )[:1]
+    times = filter_done_orders(scope=scope, period=period).aggregate(
+        median=Median(Subquery(accepted_at) - F("created_at")), on_time_rate=Avg(Subquery(on_time_flag))
     )
     return {
         "median_accept_seconds": None if times["median"] is None else round(times["median"].total_seconds()),
-        "on_time_rate": times["on_time_count"] / times["ready_count"] if times["ready_count"] else None,
+        "on_time_rate": times["on_time_rate"],
     }
 
 

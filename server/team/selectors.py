@@ -12,6 +12,12 @@ from team.limits import INVITE_RESEND_COOLDOWN
 from workspaces.access import get_membership
 from workspaces.models import Branch, Membership, Role
 
+# What `team.payloads.build_membership_payload` reads.
+_LISTED_MEMBER_FIELDS = [
+    *("workspace_id", "role", "branch_ids", "status", "created_at"),
+    *("user__display_name", "user__photo", "user__email"),
+]
+
 
 @dataclass(frozen=True)
 class TeamEntry:
@@ -44,7 +50,8 @@ class ReceivedInvite:
 
 
 def list_members(*, user: User, workspace_id: UUID) -> list[TeamEntry]:
-    return _list_visible_entries(get_membership(user=user, workspace_id=workspace_id), filter_members())
+    members = filter_members().only(*_LISTED_MEMBER_FIELDS)
+    return _list_visible_entries(get_membership(user=user, workspace_id=workspace_id), members)
 
 
 def get_member(*, user: User, membership_id: UUID) -> TeamEntry:

@@ -7,6 +7,7 @@ from rest_framework.views import APIView
 from accounts.authentication import AuthenticatedRequest
 from common.serializers import validate_input
 from team import selectors
+from team.payloads import build_membership_payload
 from team.serializers import (
     InviteSerializer,
     MembershipSerializer,
@@ -24,20 +25,20 @@ class MembershipListView(APIView):
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """List the owner and the active members who share a branch with the caller, oldest first."""
         entries = selectors.list_members(user=request.user, workspace_id=id)
-        return Response(MembershipSerializer(entries, many=True).data)
+        return Response([build_membership_payload(entry) for entry in entries])
 
 
 class MembershipView(APIView):
     @extend_schema(operation_id="getMembership", responses=MembershipSerializer)
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
-        return Response(MembershipSerializer(selectors.get_member(user=request.user, membership_id=id)).data)
+        return Response(build_membership_payload(selectors.get_member(user=request.user, membership_id=id)))
 
     @extend_schema(operation_id="updateMembership", request=MembershipUpdateSerializer, responses=MembershipSerializer)
     def patch(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """`branchIds` replaces the assignments at the caller's branches. Assignments elsewhere are kept."""
         changes = validate_input(MembershipUpdateSerializer, request.data)
         entry = members.update_member(user=request.user, membership_id=id, **changes)
-        return Response(MembershipSerializer(entry).data)
+        return Response(build_membership_payload(entry))
 
     @extend_schema(operation_id="removeMembership", responses={204: None})
     def delete(self, request: AuthenticatedRequest, id: UUID) -> Response:

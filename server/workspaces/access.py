@@ -62,17 +62,15 @@ def lock_workspace_for_owner(*, user: User, workspace_id: UUID) -> Membership:
     return membership
 
 
-def require_branch_access(*, user: User, workspace_id: UUID, branch_id: UUID) -> Membership:
-    """`workspace_id` and `branch_id` must come from the same stored object."""
-    membership = get_membership(user=user, workspace_id=workspace_id)
+def require_branch_access(*, membership: Membership, branch_id: UUID) -> None:
+    """`branch_id` must belong to the workspace of `membership`."""
     if not membership.can_access_branch(branch_id):
         raise PermissionDeniedError
-    return membership
 
 
 def get_branch_for_user(*, user: User, branch_id: UUID) -> Branch:
     branch = _get_branch(Branch.objects.all(), branch_id)
-    require_branch_access(user=user, workspace_id=branch.workspace_id, branch_id=branch.id)
+    require_branch_access(membership=get_membership(user=user, workspace_id=branch.workspace_id), branch_id=branch.id)
     return branch
 
 
@@ -80,8 +78,7 @@ def lock_branch_for_member(*, user: User, branch_id: UUID) -> tuple[Membership, 
     """Lock the workspace and then the branch. Intake holds the same branch lock until it commits."""
     workspace_id = _get_branch(Branch.objects.all(), branch_id).workspace_id
     membership = lock_workspace_for_member(user=user, workspace_id=workspace_id)
-    if not membership.can_access_branch(branch_id):
-        raise PermissionDeniedError
+    require_branch_access(membership=membership, branch_id=branch_id)
     return membership, _get_branch(Branch.objects.select_for_update(no_key=True), branch_id)
 
 

@@ -2,8 +2,6 @@ from collections.abc import Mapping
 from datetime import date
 from uuid import UUID
 
-from django.db.models import F
-
 from menu.models import DailySales
 
 
@@ -12,7 +10,7 @@ def add_daily_sales(*, branch_id: UUID, day: date, quantities: Mapping[UUID, int
 
     Call it last in its transaction: the rows stay locked until the commit, and a branch's orders share them.
     """
-    # The upsert changes no existing value: it creates the missing rows and locks all of them.
+    # The upsert changes no existing value: it creates the missing rows, and locks and returns all of them.
     # Locking in product order prevents a deadlock between orders that share products.
     rows = DailySales.objects.bulk_create(
         [DailySales(product_id=product_id, branch_id=branch_id, date=day) for product_id in sorted(quantities)],
@@ -20,6 +18,7 @@ def add_daily_sales(*, branch_id: UUID, day: date, quantities: Mapping[UUID, int
         unique_fields=["branch", "date", "product"],
         update_fields=["date"],
     )
-    for quantity in set(quantities.values()):
-        row_ids = [row.id for row in rows if quantities[row.product_id] == quantity]
-        DailySales.objects.filter(id__in=row_ids).update(quantity=F("quantity") + quantity)
+    for row in rows:
+        row.quantity += quantities[row.product_id]
+    # Equivalent to `bulk_update`, whose CASE expression takes longer to compile than this upsert.
+    DailySales.objects.bulk_create(rows, update_conflicts=True, unique_fields=["id"], update_fields=["quantity"])
