@@ -6,7 +6,7 @@ import signal
 import sys
 import tempfile
 import time
-from collections.abc import Callable
+from collections.abc import Callable, Coroutine
 from pathlib import Path
 
 import httpx
@@ -92,16 +92,31 @@ async def deploy_and_run(data_directory: Path) -> list[Check]:
         await deployment.stop()
 
 
+async def cancel_on_signal(coroutine: Coroutine[None, None, list[Check]]) -> list[Check]:
+    task = asyncio.create_task(coroutine)
+
+    def cancel_once() -> None:
+        # npm forwards Ctrl-C, so it arrives twice. A second cancellation would interrupt the clean-up.
+        if not task.cancelling():
+            task.cancel()
+
+    for signal_number in (signal.SIGINT, signal.SIGTERM, signal.SIGHUP):
+        asyncio.get_running_loop().add_signal_handler(signal_number, cancel_once)
+    return await task
+
+
 def main() -> int:
-    # asyncio.run turns SIGINT into a cancellation, which stops the child processes.
-    for signal_number in (signal.SIGTERM, signal.SIGHUP):
-        signal.signal(signal_number, lambda *_: signal.raise_signal(signal.SIGINT))
     shutil.rmtree(LOG_DIRECTORY, ignore_errors=True)
     LOG_DIRECTORY.mkdir(parents=True)
     print(f"Starting PostgreSQL, Redis, the servers and the worker. Logs: {LOG_DIRECTORY}", flush=True)
     started_at = time.monotonic()
-    with tempfile.TemporaryDirectory(prefix="tafaddal-faults-") as data_directory:
-        checks = asyncio.run(deploy_and_run(Path(data_directory)))
+    try:
+        with tempfile.TemporaryDirectory(prefix="tafaddal-faults-") as data_directory:
+            checks = asyncio.run(cancel_on_signal(deploy_and_run(Path(data_directory))))
+    except asyncio.CancelledError:
+        sys.exit("The run was interrupted by a signal.")
+    except TimeoutError:
+        sys.exit(f"The run did not finish within {RUN_TIMEOUT_SECONDS} s. See the logs in {LOG_DIRECTORY}.")
     for check in checks:
         print(f"{'PASS' if check.has_passed else 'FAIL'}  {check.invariant}: {check.evidence}")
     print(f"Finished in {time.monotonic() - started_at:.0f} s")
