@@ -71,6 +71,7 @@ SILENCED_SYSTEM_CHECKS = ["security.W003"]
 # Storage
 
 DATABASES: dict[str, dict[str, Any]] = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"]["ENGINE"] = "common.database"
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 # The wait for a connection after which a request gets a 503.
 DATABASE_TIMEOUT_SECONDS = 2
