@@ -14,7 +14,8 @@ LIMITED_STATUSES = [202] * MAX_REQUEST_COUNT + [429]
 
 
 def start_isolated_server(trusted_proxy):
-    return start_server(FORWARDED_ALLOW_IPS=trusted_proxy, REDIS_KEY_PREFIX=f"tafaddal-test-{uuid4().hex}")
+    """Its own run id gives the server its own rate-limit counters."""
+    return start_server(FORWARDED_ALLOW_IPS=trusted_proxy, TAFADDAL_TEST_RUN_ID=uuid4().hex)
 
 
 @pytest.fixture(scope="module")
