@@ -31,6 +31,7 @@ test('a draft does not move to the workspace that replaces a lost one', async ()
   api.data.workspaces = [OTHER_WORKSPACE];
 
   await sendStreamEvent('resource.changed', { resource: 'workspace', workspaceId: 'workspace-1' });
+  await advanceTime(1000);
   await pressButton('OK');
   await advanceTime(1000);
 
