@@ -6,6 +6,8 @@ import { callApi } from '../fixtures/api-requests';
 import type { App } from '../fixtures/app';
 import type { Restaurant } from '../fixtures/restaurant';
 
+const LIFT_TIMEOUT_MS = 2000;
+
 export const PRODUCT_LIST_ROUTE = '**/workspaces/*/products';
 export const AVAILABILITY_ROUTE = '**/products/*/availability';
 
@@ -45,9 +47,12 @@ export async function dragCategory({ page }: App, fromIndex: number, toIndex: nu
   const target = await handles.nth(toIndex).boundingBox();
   if (!target) throw new Error(`No category is visible at toIndex ${toIndex}`);
   const source = await handles.nth(fromIndex).boundingBox();
-  await page.mouse.down();
-  // The list cancels a drag if the pointer moves before the row is lifted, and reorders in a later frame than a move.
-  await expect.poll(() => handles.nth(fromIndex).boundingBox()).not.toEqual(source);
+  // The list ignores a press until it has measured its rows, and cancels a drag that moves before the row is lifted.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect.poll(() => handles.nth(fromIndex).boundingBox(), { timeout: LIFT_TIMEOUT_MS }).not.toEqual(source);
+  }).toPass();
   await page.mouse.move(target.x + target.width / 2, target.y + target.height * 0.7, { steps: 12 });
   await expect.poll(() => handles.nth(toIndex).boundingBox()).not.toEqual(target);
 }
